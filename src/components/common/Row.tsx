@@ -1,0 +1,15 @@
+import { Stack, type StackProps } from './Stack';
+
+interface RowProps extends StackProps {
+  wrap?: boolean;
+}
+
+export function Row({ align = 'center', wrap, style, ...props }: RowProps) {
+  return (
+    <Stack
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { spacing, type Spacing } from '../../constants/theme';
+
+export interface StackProps extends ViewProps {
+  gap?: Spacing;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes the remaining space of the parent. */
+  fill?: boolean;
+}
+
+export function Stack({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
+  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  return <View style={[layout, fill && { flex: 1 }, style]} {...props} />;
+}

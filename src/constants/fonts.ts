@@ -1,0 +1,8 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro resolves assets through require. */
+import { fontFamilies } from './theme';
+
+/** The argument of expo-font's `useFonts`. */
+export const FONT_ASSETS = {
+  [fontFamilies.regular]: require('../../assets/fonts/Inter-Regular.ttf') as number,
+  [fontFamilies.bold]: require('../../assets/fonts/Inter-Bold.ttf') as number,
+};
