@@ -1,4 +1,10 @@
-import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/mobile';
+import {
+  getExampleNumber,
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+  type PhoneNumber,
+} from 'libphonenumber-js/mobile';
+import exampleNumbers from 'libphonenumber-js/mobile/examples';
 import { z } from 'zod/v3';
 import type { ParseResult } from '../parseResult';
 import { isCountryCode, type CountryCode } from '../places/countries';
@@ -28,7 +34,19 @@ function normalizePhoneText(text: string): string {
   );
 }
 
-function diagnoseInvalidNumber(number: string, country?: CountryCode): PhoneErrorCode {
+function countSignificantDigits(phone: PhoneNumber): number {
+  return phone.nationalNumber.replace(/^0+/, '').length;
+}
+
+/** Compares with an example mobile number, since the library's length check allows landlines. */
+function diagnoseInvalidNumber(phone: PhoneNumber, country: CountryCode): PhoneErrorCode {
+  const example = getExampleNumber(country, exampleNumbers) ?? phone;
+  const extraDigitCount = countSignificantDigits(phone) - countSignificantDigits(example);
+  if (extraDigitCount === 0) return 'phone_not_mobile';
+  return extraDigitCount < 0 ? 'phone_too_short' : 'phone_too_long';
+}
+
+function diagnoseUnknownCountry(number: string, country?: CountryCode): PhoneErrorCode {
   switch (validatePhoneNumberLength(number, { defaultCountry: country })) {
     case 'INVALID_COUNTRY':
       return 'phone_unknown_country';
@@ -38,7 +56,7 @@ function diagnoseInvalidNumber(number: string, country?: CountryCode): PhoneErro
     case 'TOO_LONG':
       return 'phone_too_long';
     default:
-      return 'phone_not_mobile';
+      return 'phone_not_african';
   }
 }
 
@@ -47,11 +65,9 @@ function parseNumber(number: string, country?: CountryCode): ParseResult<string,
   if (!/^\+?\d+$/.test(number)) return { ok: false, code: 'phone_invalid' };
 
   const phone = parsePhoneNumberFromString(number, country);
-  if (phone?.country && !isCountryCode(phone.country)) {
-    return { ok: false, code: 'phone_not_african' };
-  }
-  if (!phone?.isValid()) return { ok: false, code: diagnoseInvalidNumber(number, country) };
-  if (!phone.country) return { ok: false, code: 'phone_not_african' };
+  if (!phone?.country) return { ok: false, code: diagnoseUnknownCountry(number, country) };
+  if (!isCountryCode(phone.country)) return { ok: false, code: 'phone_not_african' };
+  if (!phone.isValid()) return { ok: false, code: diagnoseInvalidNumber(phone, phone.country) };
   if (phone.country === 'ZA' && phone.nationalNumber.length < SOUTH_AFRICAN_DIGIT_COUNT) {
     return { ok: false, code: 'phone_too_short' };
   }
