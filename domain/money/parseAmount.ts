@@ -5,6 +5,7 @@ import {
   CURRENCIES,
   getCurrencyDecimals,
   getCurrencyDefinition,
+  getCurrencySymbol,
   type Currency,
 } from './currencies';
 import { fromDecimalAmount } from './decimalAmount';
@@ -59,8 +60,10 @@ function findLabelError(
 ): AmountErrorCode | null {
   if (prefix.includes('-')) return 'amount_not_positive';
   // "5k" may mean 5,000 or 5 kwacha, and "GHS.50" may mean 50 cedis or 50 pesewas.
+  const mayMeanThousands =
+    normalizeLabel(suffix) === 'k' && suffix !== ` ${getCurrencySymbol(currency)}`;
   const mayStartFraction = getCurrencyDecimals(currency) > 0 && /[.,]$/.test(prefix);
-  if (normalizeLabel(suffix) === 'k' || mayStartFraction) return 'amount_ambiguous';
+  if (mayMeanThousands || mayStartFraction) return 'amount_ambiguous';
 
   const unknownLabel = [prefix, suffix]
     .map(normalizeLabel)

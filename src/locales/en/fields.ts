@@ -1,1 +1,51 @@
-export const fields = {} as const;
+export const fields = {
+  day: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+  },
+  country: {
+    choose: 'Choose a country',
+    search: 'Country or calling code',
+    noMatchTitle: 'No country found',
+    noMatchMessage: 'Ayari works in Africa’s 54 countries. Check the spelling.',
+  },
+  phone: {
+    changeCountry: '{{country}}, {{callingCode}}. Change country',
+  },
+  picker: {
+    date: 'Choose a date',
+    time: 'Choose a time',
+    clear: 'Clear {{label}}',
+    done: 'Done',
+    cancel: 'Cancel',
+  },
+  validation: {
+    required: 'Fill this in to continue.',
+    invalid: 'This doesn’t look right. Check it and try again.',
+    too_long: 'Use {{max}} characters or fewer.',
+    too_small: 'Enter at least {{min}}.',
+    too_big: 'Enter no more than {{max}}.',
+    too_many: 'Choose no more than {{max}}.',
+    town_required: 'Choose a town from the list.',
+    date_invalid: 'Choose a date.',
+    date_too_early: 'Choose {{min}} or later.',
+    date_too_late: 'Choose {{max}} or earlier.',
+    time_invalid: 'Choose a time.',
+    amount_required: 'Enter an amount.',
+    amount_invalid: 'Enter the amount in digits, like 2500.',
+    amount_ambiguous:
+      'This could mean two amounts. Write it in full without letters or thousands separators, like 2500.',
+    amount_not_positive: 'Enter an amount above zero.',
+    amount_not_whole: 'Enter a whole amount, without decimals.',
+    amount_too_large: 'This amount is too large.',
+    amount_wrong_currency: 'That is another currency. Enter the amount in the one shown.',
+    phone_required: 'Enter a mobile number.',
+    phone_invalid: 'Use only digits for the phone number.',
+    phone_too_short: 'This number is too short. Check the digits and the country.',
+    phone_too_long: 'This number is too long. Check the digits and the country.',
+    phone_unknown_country: 'No country has this calling code. Check the digits after the +.',
+    phone_not_african: 'Use a mobile number from an African country.',
+    phone_not_mobile: 'This isn’t a mobile number. Check the first digits and the country.',
+  },
+} as const;
