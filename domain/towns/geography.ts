@@ -1,0 +1,47 @@
+import { getTown, listTowns, type Town } from './towns';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+const EARTH_RADIUS_KM = 6371;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
+const MAX_NEAREST_TOWN_KM = 300;
+
+/** The great-circle distance, by the haversine formula. */
+export function getDistanceKm(a: Point, b: Point): number {
+  const latSine = Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2);
+  const lngSine = Math.sin(((b.lng - a.lng) * RADIANS_PER_DEGREE) / 2);
+  const lngScale = Math.cos(a.lat * RADIANS_PER_DEGREE) * Math.cos(b.lat * RADIANS_PER_DEGREE);
+  const haversine = Math.min(1, latSine * latSine + lngScale * lngSine * lngSine);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+}
+
+/** The town or suburb nearest to `point`, if one lies within MAX_NEAREST_TOWN_KM. */
+export function findNearestTown(point: Point): Town | undefined {
+  let nearestTown: Town | undefined;
+  let nearestKm = MAX_NEAREST_TOWN_KM;
+  for (const town of listTowns()) {
+    const distanceKm = getDistanceKm(point, town);
+    if (distanceKm < nearestKm) {
+      nearestTown = town;
+      nearestKm = distanceKm;
+    }
+  }
+  return nearestTown;
+}
+
+/** The `count` cities nearest to `townId`, nearest first, without suburbs or its own city. */
+export function listNearbyTowns(townId: string, count: number): Town[] {
+  const origin = getTown(townId);
+  return listTowns()
+    .filter((town) => town.id === town.city_id && town.id !== origin.city_id)
+    .map((town) => ({ town, distanceKm: getDistanceKm(origin, town) }))
+    .filter(({ distanceKm }) => distanceKm <= MAX_NEAREST_TOWN_KM)
+    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .slice(0, count)
+    .map(({ town }) => town);
+}
