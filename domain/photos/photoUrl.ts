@@ -5,7 +5,10 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 const PHOTO_URL_PREFIX = '/photo/';
 
-/** A path on the `photo` HTTP function, stored without a host. The id is 128 random bits. */
+/** 128 random bits, in hexadecimal. */
+export const photoIdSchema = z.string().regex(/^[0-9a-f]{32}$/);
+
+/** A path on the `photo` HTTP function, stored without a host. */
 export const photoUrlSchema = z.string().regex(/^\/photo\/[0-9a-f]{32}$/, 'invalid');
 
 export function toPhotoUrl(photoId: string): string {
