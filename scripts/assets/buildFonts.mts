@@ -27,13 +27,16 @@ const CHARACTER_SETS = {
   currencies: '₦₵₨€',
 };
 
+const SUBSET_OPTIONS = {
+  targetFormat: 'sfnt',
+  // Kerning, accent composition and positioning, and tabular digits.
+  keepFeatures: ['kern', 'ccmp', 'mark', 'mkmk', 'tnum'],
+} as const;
+
 for (const [outputName, sourcePath] of Object.entries(SOURCE_PATHS)) {
   const source = await readFile(new URL(sourcePath, SOURCE_DIRECTORY));
   const characters = Object.values(CHARACTER_SETS).join('');
-  const subset = await subsetFont(source, characters, {
-    targetFormat: 'sfnt',
-    noLayoutClosure: true,
-  });
+  const subset = await subsetFont(source, characters, SUBSET_OPTIONS);
   await writeFile(new URL(outputName, OUTPUT_DIRECTORY), subset);
   console.log(`${outputName}: ${subset.length} bytes`);
 }

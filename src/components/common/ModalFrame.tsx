@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CenteredColumn } from './CenteredColumn';
@@ -8,6 +8,8 @@ export interface ModalProps {
   title: string;
   /** Also called for Android's back button and the Escape key. */
   onClose: () => void;
+  /** Called after the exit animation. Until then iOS cannot present a picker or another modal. */
+  onHidden?: () => void;
 }
 
 interface ModalFrameProps extends ModalProps {
@@ -15,15 +17,21 @@ interface ModalFrameProps extends ModalProps {
   children: ReactNode;
 }
 
-/** The native modal window of FullScreenModal and BottomSheet. */
+/** The native window of every modal. */
 export function ModalFrame({
   visible,
   title,
   onClose,
+  onHidden,
   backgroundColor,
   children,
 }: ModalFrameProps) {
   const isMotionReduced = useReducedMotion();
+  const onHiddenRef = useRef(onHidden);
+  useLayoutEffect(() => {
+    onHiddenRef.current = visible ? undefined : onHidden;
+  });
+
   return (
     <Modal
       transparent
@@ -37,8 +45,15 @@ export function ModalFrame({
       <View style={[styles.window, { backgroundColor }]} onAccessibilityEscape={onClose}>
         <CenteredColumn>{children}</CenteredColumn>
       </View>
+      <UnmountListener callbackRef={onHiddenRef} />
     </Modal>
   );
+}
+
+// Modal's onDismiss does not fire on Android, but every platform unmounts a hidden Modal's children.
+function UnmountListener({ callbackRef }: { callbackRef: RefObject<ModalProps['onHidden']> }) {
+  useEffect(() => () => callbackRef.current?.(), [callbackRef]);
+  return null;
 }
 
 const styles = StyleSheet.create({

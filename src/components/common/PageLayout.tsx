@@ -65,6 +65,7 @@ export function PageLayout({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentSpacing, contentStyle]}
           >

@@ -10,6 +10,7 @@ export const common = {
   confirm: 'Confirm',
   copy: 'Copy',
   copied: 'Copied',
+  copyFailed: 'Couldn’t copy. Press and hold the text to select it.',
   share: 'Share',
   delete: 'Delete',
   remove: 'Remove',
@@ -33,6 +34,7 @@ export const common = {
   yesterday: 'Yesterday',
   womenOnly: 'Women only',
   loading: 'Loading',
+  decimalSeparator: '.',
   seats_one: '{{count}} seat',
   seats_other: '{{count}} seats',
   days_one: '{{count}} day',
@@ -61,6 +63,7 @@ export const common = {
     emptyMessage: 'This will load as soon as your signal is back.',
   },
   loadFailed: 'We couldn’t load this',
+  refreshFailed: 'This may be out of date',
   crash: {
     title: 'Something went wrong',
     message: 'Ayari couldn’t show this screen. Go back and try again.',

@@ -13,6 +13,7 @@ export const common: Translation<typeof english> = {
   confirm: 'Confirmer',
   copy: 'Copier',
   copied: 'Copié',
+  copyFailed: 'Copie impossible. Appuyez longuement sur le texte pour le sélectionner.',
   share: 'Partager',
   delete: 'Supprimer',
   remove: 'Retirer',
@@ -36,6 +37,7 @@ export const common: Translation<typeof english> = {
   yesterday: 'Hier',
   womenOnly: 'Entre femmes',
   loading: 'Chargement',
+  decimalSeparator: ',',
   seats_one: '{{count}} place',
   seats_other: '{{count}} places',
   days_one: '{{count}} jour',
@@ -64,6 +66,7 @@ export const common: Translation<typeof english> = {
     emptyMessage: 'Le chargement reprendra dès le retour du réseau.',
   },
   loadFailed: 'Chargement impossible',
+  refreshFailed: 'Ces informations ne sont peut-être plus à jour',
   crash: {
     title: 'Un problème est survenu',
     message: 'Ayari n’a pas pu afficher cet écran. Revenez en arrière et réessayez.',

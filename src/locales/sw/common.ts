@@ -13,6 +13,7 @@ export const common: Translation<typeof english> = {
   confirm: 'Thibitisha',
   copy: 'Nakili',
   copied: 'Imenakiliwa',
+  copyFailed: 'Imeshindwa kunakili. Bonyeza na ushikilie maandishi ili kuyachagua.',
   share: 'Shiriki',
   delete: 'Futa',
   remove: 'Ondoa',
@@ -36,6 +37,7 @@ export const common: Translation<typeof english> = {
   yesterday: 'Jana',
   womenOnly: 'Wanawake pekee',
   loading: 'Inapakia',
+  decimalSeparator: '.',
   seats_one: 'Kiti {{count}}',
   seats_other: 'Viti {{count}}',
   days_one: 'Siku {{count}}',
@@ -64,6 +66,7 @@ export const common: Translation<typeof english> = {
     emptyMessage: 'Itapakia mara tu mtandao utakaporudi.',
   },
   loadFailed: 'Hatukuweza kupakia',
+  refreshFailed: 'Huenda taarifa hizi zimepitwa na wakati',
   crash: {
     title: 'Hitilafu imetokea',
     message: 'Ayari haikuweza kuonyesha ukurasa huu. Rudi kisha ujaribu tena.',

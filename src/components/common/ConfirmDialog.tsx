@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal as PaperModal } from 'react-native-paper';
+import { colors, radii, spacing } from '../../constants/theme';
+import type { ConfirmOptions } from '../../hooks/useConfirm';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { ModalFrame } from './ModalFrame';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { TONE_ICONS } from './toneIcons';
+
+interface ConfirmDialogProps extends ConfirmOptions {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+// ModalFrame draws the backdrop, because Paper's would cover only the centred column.
+const TRANSPARENT_BACKDROP_THEME = { colors: { backdrop: colors.transparent } };
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  icon,
+  tone = 'accent',
+  onAnswer,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation('common');
+  const [answer, setAnswer] = useState<boolean | null>(null);
+  // The first answer wins: the buttons stay pressable during the exit animation.
+  const submitAnswer = (isConfirmed: boolean) => setAnswer((previous) => previous ?? isConfirmed);
+  const handleCancel = () => submitAnswer(false);
+
+  return (
+    <ModalFrame
+      visible={answer === null}
+      title={title}
+      backgroundColor={colors.backdrop}
+      onClose={handleCancel}
+      onHidden={() => onAnswer(answer === true)}
+    >
+      <PaperModal
+        visible
+        theme={TRANSPARENT_BACKDROP_THEME}
+        overlayAccessibilityLabel={t('close')}
+        onDismiss={handleCancel}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Stack align="center">
+            <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} shape="circle" />
+            <Text role="heading" aria-level={2} variant="section" align="center">
+              {title}
+            </Text>
+            {message ? (
+              <Text tone="secondary" align="center">
+                {message}
+              </Text>
+            ) : null}
+          </Stack>
+          <Stack gap="sm">
+            <Button
+              label={confirmLabel}
+              variant={tone === 'danger' ? 'destructive' : 'primary'}
+              onPress={() => submitAnswer(true)}
+            />
+            <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={handleCancel} />
+          </Stack>
+        </ScrollView>
+      </PaperModal>
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    margin: spacing.xl,
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceQuiet,
+  },
+  content: { gap: spacing.xl, padding: spacing.xl },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '../../constants/theme';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+  /** Further actions, such as a CommandButton. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
+  return (
+    <Stack gap="xl" justify="center" style={styles.container}>
+      <Stack gap="lg" align="center">
+        <IconTile icon={icon} tone={tone} size={64} />
+        <Stack gap="sm" style={styles.text}>
+          <Text role="heading" aria-level={2} variant="section" align="center">
+            {title}
+          </Text>
+          {message ? (
+            <Text tone="secondary" align="center">
+              {message}
+            </Text>
+          ) : null}
+        </Stack>
+      </Stack>
+      {action || children ? (
+        <Stack gap="sm">
+          {action && <Button {...action} />}
+          {children}
+        </Stack>
+      ) : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  text: { alignSelf: 'stretch' },
+});
