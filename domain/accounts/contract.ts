@@ -1,0 +1,3 @@
+export const accountContract = {};
+
+export type AccountRefusalCode = never;

@@ -1,0 +1,3 @@
+export const alertContract = {};
+
+export type AlertRefusalCode = never;

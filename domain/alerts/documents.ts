@@ -1,0 +1,1 @@
+export type AlertCollections = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { NoticeDefinition } from '../notices/definition';
+
+export const ALERT_NOTICES = {} satisfies Record<string, NoticeDefinition>;

@@ -1,0 +1,3 @@
+export const chatContract = {};
+
+export type ChatRefusalCode = never;

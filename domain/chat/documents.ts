@@ -1,0 +1,1 @@
+export type ChatCollections = Record<never, never>;

@@ -1,0 +1,38 @@
+export const USER_REPORT_CATEGORIES = [
+  'harassment',
+  'unsafe_driving',
+  'fraud',
+  'false_identity',
+  'inappropriate_content',
+  'other',
+] as const;
+
+export type ReportCategory =
+  | (typeof USER_REPORT_CATEGORIES)[number]
+  | 'dispute'
+  | 'overdue_rental'
+  | 'payment_pending'
+  | 'payment_mismatch'
+  | 'negative_balance'
+  | 'balance_mismatch';
+
+export interface Report {
+  id: string;
+  category: ReportCategory;
+  status: 'open' | 'resolved';
+  /** `null` for a report that the server opened. */
+  reporter_id: string | null;
+  reporter_name: string | null;
+  target_user: string;
+  target_name: string;
+  reason: string;
+  /** The path of the document that the report concerns, such as `bookings/abc`. */
+  context_path: string;
+  /** A copy made by the server, so that later edits and deletions cannot change it. */
+  evidence: Record<string, unknown>;
+  created_at: number;
+}
+
+export interface ModerationCollections {
+  reports: Report;
+}

@@ -1,0 +1,3 @@
+export const ratingContract = {};
+
+export type RatingRefusalCode = never;

@@ -1,0 +1,1 @@
+export type RatingCollections = Record<never, never>;

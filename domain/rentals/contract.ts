@@ -1,0 +1,3 @@
+export const rentalContract = {};
+
+export type RentalRefusalCode = never;

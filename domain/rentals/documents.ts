@@ -1,0 +1,1 @@
+export type RentalCollections = Record<never, never>;

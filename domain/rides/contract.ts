@@ -1,0 +1,3 @@
+export const rideContract = {};
+
+export type RideRefusalCode = never;

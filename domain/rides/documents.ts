@@ -1,0 +1,1 @@
+export type RideCollections = Record<never, never>;

@@ -1,0 +1,3 @@
+export const safetyContract = {};
+
+export type SafetyRefusalCode = never;

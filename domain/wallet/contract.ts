@@ -1,0 +1,3 @@
+export const walletContract = {};
+
+export type WalletRefusalCode = never;

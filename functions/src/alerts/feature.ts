@@ -1,0 +1,6 @@
+import type { alertContract } from '@ayari/domain/alerts/contract';
+import type { Feature } from '../core/feature';
+
+export const alertFeature: Feature<keyof typeof alertContract> = {
+  handlers: {},
+};

@@ -1,0 +1,17 @@
+import { Refusal } from '@ayari/domain/errors';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Ports } from '../ports';
+
+export interface Server {
+  db: Firestore;
+  ports: Ports;
+}
+
+export function requirePort<Name extends keyof Ports>(
+  server: Server,
+  name: Name,
+): NonNullable<Ports[Name]> {
+  const port = server.ports[name];
+  if (!port) throw new Refusal('provider_unavailable');
+  return port;
+}

@@ -1,0 +1,86 @@
+import {
+  contract,
+  envelopeSchema,
+  type CallableName,
+  type CallOutput,
+} from '@ayari/domain/contract';
+import { Refusal } from '@ayari/domain/errors';
+import type { CallableKind } from '@ayari/domain/callables';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
+import { getCollection } from './core/collections';
+import type { Caller, HandlerByKind } from './core/handler';
+import { createRequestKey, replayOutput, runOnce, type RequestKey } from './core/replay';
+import type { Server } from './core/server';
+import { requireActiveUser } from './core/users';
+import { HANDLERS } from './features';
+
+type UntypedHandlers = HandlerByKind<unknown, object>;
+type Route = {
+  [Kind in CallableKind]: { kind: Kind; handler: UntypedHandlers[Kind] };
+}[CallableKind];
+
+function parseOrRefuse<Value>(schema: ZodType<Value, ZodTypeDef, unknown>, data: unknown): Value {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  throw new Refusal('invalid_input', { field: result.error.issues[0]?.path.join('.') });
+}
+
+async function readActiveUser(server: Server, uid: string) {
+  const snapshot = await getCollection(server.db, 'users').doc(uid).get();
+  return requireActiveUser(snapshot.data());
+}
+
+async function runCommand(
+  server: Server,
+  key: RequestKey,
+  uid: string,
+  handler: UntypedHandlers['command'],
+  input: unknown,
+): Promise<object> {
+  if ('prepare' in handler) {
+    // A repeat must not depend on the provider that `prepare` calls, which may be down by now.
+    const record = (await getCollection(server.db, 'requests').doc(key.id).get()).data();
+    if (record) return replayOutput(record, key);
+    const prepared = await handler.prepare(server, await readActiveUser(server, uid), input);
+    return runCommand(server, key, uid, prepared, input);
+  }
+  return runOnce(server, key, async (tx) =>
+    handler(tx, requireActiveUser(await tx.find('users', uid)), input),
+  );
+}
+
+async function routeCall(server: Server, name: CallableName, caller: Caller, body: unknown) {
+  const route = { kind: contract[name].kind, handler: HANDLERS[name] } as Route;
+  const envelope = parseOrRefuse(envelopeSchema, body);
+  const parseInput = () => parseOrRefuse<unknown>(contract[name].input, envelope.input);
+  if (route.kind === 'public') return route.handler(server, caller, parseInput());
+
+  const { uid } = caller;
+  if (uid === null) throw new Refusal('unauthenticated');
+  const input = parseInput();
+  if (route.kind === 'query')
+    return route.handler(server, await readActiveUser(server, uid), input);
+
+  const key = createRequestKey(uid, name, envelope.request_id, input);
+  if (route.kind === 'account') return runOnce(server, key, (tx) => route.handler(tx, uid, input));
+  return runCommand(server, key, uid, route.handler, input);
+}
+
+function isContentionError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
+}
+
+/** Checks sign-in, standing and input, replays a repeated request id, and runs the handler. */
+export async function dispatchCall<Name extends CallableName>(
+  server: Server,
+  name: Name,
+  caller: Caller,
+  body: unknown,
+): Promise<CallOutput<Name>> {
+  try {
+    return (await routeCall(server, name, caller, body)) as CallOutput<Name>;
+  } catch (error) {
+    throw isContentionError(error) ? new Refusal('busy') : error;
+  }
+}

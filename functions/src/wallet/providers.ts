@@ -1,0 +1,2 @@
+export type PaymentGateway = object;
+export type RechargeProvider = object;
