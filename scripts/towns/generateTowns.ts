@@ -1,5 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { buildNameIndex } from './buildNameIndex';
+import { buildOutlines } from './buildOutlines';
 import { applyCorrections, assignSuburbs } from './refineTowns';
 import { serializeTowns } from './serializeTowns';
 import { mergeTowns, readDetailedTowns, readRecentTowns, type MintedTown } from './sourceTowns';
@@ -21,5 +23,7 @@ const timeZones = ['UTC', ...towns.map((town) => town.time_zone)];
 
 writeJson(MINTED_TOWNS_PATH, merged.mintedTowns);
 writeJson('domain/towns/towns.generated.json', serializeTowns(towns));
+writeJson('domain/towns/nameIndex.generated.json', buildNameIndex(towns));
+writeJson('domain/towns/outlines.generated.json', buildOutlines(towns));
 writeJson('domain/time/zoneOffsets.generated.json', buildZoneOffsets(timeZones));
 console.log(`Wrote ${towns.length} towns, ${merged.mintedTowns.length} of them with minted ids.`);
