@@ -5,6 +5,13 @@ export interface Point {
   lng: number;
 }
 
+export interface Bounds {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
 const EARTH_RADIUS_KM = 6371;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
@@ -18,6 +25,17 @@ export function getDistanceKm(a: Point, b: Point): number {
   const lngScale = Math.cos(a.lat * RADIANS_PER_DEGREE) * Math.cos(b.lat * RADIANS_PER_DEGREE);
   const haversine = Math.min(1, latSine * latSine + lngScale * lngSine * lngSine);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+}
+
+export function getBounds(points: readonly Point[]): Bounds {
+  const lats = points.map(({ lat }) => lat);
+  const lngs = points.map(({ lng }) => lng);
+  return {
+    south: Math.min(...lats),
+    north: Math.max(...lats),
+    west: Math.min(...lngs),
+    east: Math.max(...lngs),
+  };
 }
 
 /** The town or suburb nearest to `point`, if one lies within MAX_NEAREST_TOWN_KM. */

@@ -19,6 +19,9 @@ export const SECONDARY_SEPARATOR = '~';
 // of the key, a separator and the town index. scripts/towns/buildNameIndex.ts writes them.
 const TABLES_BY_INITIAL: Record<string, string> = generatedIndex.entriesByInitial;
 
+const COUNTRY_CODE_LENGTH = 2;
+export const TOWN_COUNT = generatedIndex.townCountries.length / COUNTRY_CODE_LENGTH;
+
 const entriesByInitial = new Map<string, NameEntry[]>();
 
 function parseEntries(table: string): NameEntry[] {
@@ -42,5 +45,5 @@ export function listNameEntries(initial: string): NameEntry[] {
 
 /** Answers without parsing the town's row, which a search cannot afford for every match. */
 export function isTownInCountry(townIndex: number, country: CountryCode): boolean {
-  return generatedIndex.townCountries.startsWith(country, townIndex * country.length);
+  return generatedIndex.townCountries.startsWith(country, townIndex * COUNTRY_CODE_LENGTH);
 }

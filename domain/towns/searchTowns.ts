@@ -2,7 +2,7 @@ import { LANGUAGES } from '../languages';
 import { getCountryName, type CountryCode } from '../places/countries';
 import { foldText } from '../text/foldText';
 import { matchNames, type NameMatch } from './matchNames';
-import { isTownInCountry, MIN_SECONDARY_KEY_LENGTH } from './nameIndex';
+import { isTownInCountry, MIN_SECONDARY_KEY_LENGTH, TOWN_COUNT } from './nameIndex';
 import { getTownAtIndex, type Town } from './towns';
 
 interface Candidate {
@@ -12,8 +12,9 @@ interface Candidate {
   isApproximate: boolean;
 }
 
-export const MAX_TOWN_QUERY_LENGTH = 80;
+const MAX_TOWN_QUERY_LENGTH = 80;
 const MAX_RESULT_COUNT = 12;
+const LARGEST_CITY_COUNT = 6;
 const QUALIFIED_NAME_WORD_COUNTS = [1, 2, 3];
 
 // Scores are in units of ln(population): a penalty of 2.3 cancels a tenfold population.
@@ -124,4 +125,15 @@ export function searchTowns(text: string, homeCountry?: CountryCode): Town[] {
     ...findQualifiedCandidates(words, homeCountry),
   ];
   return selectBest(candidates).map(({ townIndex }) => getTownAtIndex(townIndex));
+}
+
+/** The most populous cities of `country`, to offer before anything is typed. */
+export function listLargestCities(country: CountryCode): Town[] {
+  const cities: Town[] = [];
+  for (let index = 0; index < TOWN_COUNT && cities.length < LARGEST_CITY_COUNT; index++) {
+    if (!isTownInCountry(index, country)) continue;
+    const town = getTownAtIndex(index);
+    if (town.id === town.city_id) cities.push(town);
+  }
+  return cities;
 }
