@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import type { User } from '@ayari/domain/accounts/documents';
+import type { CollectionName, Collections } from '@ayari/domain/collections';
+import type { CallableName, CallInput } from '@ayari/domain/contract';
+import type { Currency } from '@ayari/domain/money/currencies';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+
+import { getCollection } from '../functions/src/core/collections';
+import type { Server } from '../functions/src/core/server';
+import { runTransaction } from '../functions/src/core/transaction';
+import { saveUser } from '../functions/src/core/users';
+import { dispatchCall } from '../functions/src/dispatchCall';
+import { creditWallet } from '../functions/src/ledger';
+import { runSweeps } from '../functions/src/sweep';
+import { LOOPBACK_HOST } from './localProject';
+import type { MovableClock } from './standIns/clock';
+import { createStandIns } from './standIns/createStandIns';
+import type { StandInStore } from './standIns/store';
+
+interface CallOptions {
+  requestId?: string;
+  ip?: string;
+}
+
+/** Runs the real handlers in this process, for sample data and tests. */
+export function createLocalServer(db: Firestore, store: StandInStore, clock: MovableClock) {
+  const server: Server = { db, ports: createStandIns(store, clock) };
+
+  function call<Name extends CallableName>(
+    uid: string | null,
+    name: Name,
+    input: CallInput<Name>,
+    { requestId = randomUUID(), ip = LOOPBACK_HOST }: CallOptions = {},
+  ) {
+    return dispatchCall(server, name, { uid, ip }, { request_id: requestId, input });
+  }
+
+  async function findDocument<Name extends CollectionName>(name: Name, id: string) {
+    return (await getCollection(db, name).doc(id).get()).data();
+  }
+
+  async function getDocument<Name extends CollectionName>(name: Name, id: string) {
+    const document = await findDocument(name, id);
+    if (!document) throw new Error(`${name}/${id} does not exist.`);
+    return document;
+  }
+
+  /** The documents whose fields equal `filters`. `parentPath` selects a subcollection. */
+  async function listDocuments<Name extends CollectionName>(
+    name: Name,
+    filters: Partial<Collections[Name]> = {},
+    parentPath?: string,
+  ) {
+    let query: Query<Collections[Name]> = getCollection(parentPath ? db.doc(parentPath) : db, name);
+    for (const [field, value] of Object.entries(filters)) query = query.where(field, '==', value);
+    return (await query.get()).docs.map((snapshot) => snapshot.data());
+  }
+
+  /** Credits the ledger directly, without the payment gateway. */
+  async function fundWallet(uid: string, amount: number, currency: Currency): Promise<void> {
+    await runTransaction(server, (tx) =>
+      creditWallet(tx, {
+        user_id: uid,
+        type: 'topup',
+        amount,
+        currency,
+        ref_id: randomUUID(),
+        subject: { kind: 'topup' },
+      }),
+    );
+  }
+
+  return {
+    ...server,
+    store,
+    clock,
+    call,
+    findDocument,
+    getDocument,
+    listDocuments,
+    fundWallet,
+    saveUser: (user: User) => runTransaction(server, (tx) => saveUser(tx, user)),
+    runSweeps: () => runSweeps(server),
+  };
+}
+
+export type LocalServer = ReturnType<typeof createLocalServer>;

@@ -1,0 +1,57 @@
+import type { User } from '@ayari/domain/accounts/documents';
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { PROJECT_ID } from '../localProject';
+import { createLocalServer, type LocalServer } from '../localServer';
+import { createMovableClock } from '../standIns/clock';
+import { PUSH_LOG } from '../standIns/pushNotifier';
+import { SMS_INBOX } from '../standIns/smsSender';
+import { createMemoryStore, type StandInStore } from '../standIns/store';
+import { seedCars } from './cars';
+import { seedChats } from './chats';
+import { SAMPLE_PEOPLE, type SamplePerson, type SampleUsers } from './people';
+import { seedRides } from './rides';
+import { seedWallets } from './wallets';
+
+const SEEDERS = [seedWallets, seedCars, seedRides, seedChats];
+
+async function signUpPerson(server: LocalServer, person: SamplePerson): Promise<User> {
+  const user: User = {
+    ...person,
+    id: server.db.collection('users').doc().id,
+    verified_phone: person.phone,
+    photo_url: null,
+    rating_avg: 0,
+    rating_count: 0,
+    trips_completed: 0,
+    trips_cancelled: 0,
+    sms_notices: true,
+    status: 'active',
+    suspension_reason: '',
+    created_at: server.clock.now(),
+    deleted_at: null,
+  };
+  await server.saveUser(user);
+  return user;
+}
+
+/** Creates the sample people and their data, unless the project already has a user. */
+export async function seedSamples(store: StandInStore): Promise<void> {
+  const db = getFirestore(initializeApp({ projectId: PROJECT_ID }));
+  const existingUsers = await db.collection('users').limit(1).get();
+  if (!existingUsers.empty) return;
+
+  console.log('Creating sample data.');
+  const server = createLocalServer(db, store, createMovableClock(createMemoryStore()));
+  const users: Record<string, User> = {};
+  for (const [name, person] of Object.entries(SAMPLE_PEOPLE)) {
+    users[name] = await signUpPerson(server, person);
+  }
+  for (const seedFeature of SEEDERS) {
+    server.clock.setTime(Date.now());
+    await seedFeature(server, users as SampleUsers);
+  }
+  store.write(SMS_INBOX, []);
+  store.write(PUSH_LOG, []);
+}
