@@ -46,7 +46,9 @@ export type RefusalCode =
   | SafetyRefusalCode
   | WalletRefusalCode;
 
-/** Values for the message. A key that ends in `amount` is formatted in `currency`. */
+export type ConnectionFailureCode = 'offline' | 'outcome_unknown' | 'load_failed';
+
+/** Values for the message. Keys that end in `amount` (with `currency`) or `date` are formatted. */
 export interface FailureParams {
   currency?: Currency;
   [name: string]: string | number | undefined;
@@ -54,7 +56,7 @@ export interface FailureParams {
 
 /** Why a call or a read gave no result: a refusal, or a fault that the phone detects. */
 export interface Failure {
-  code: RefusalCode | 'offline' | 'outcome_unknown' | 'load_failed';
+  code: RefusalCode | ConnectionFailureCode;
   params: FailureParams;
 }
 

@@ -1,0 +1,47 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { Provider } from 'react-redux';
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
+import { UiProvider } from './src/components/common/UiProvider';
+import { FONT_ASSETS } from './src/constants/fonts';
+import { useConnectionMonitor } from './src/hooks/useConnectionMonitor';
+import { useLanguagePreference } from './src/hooks/useLanguagePreference';
+import { useAppSelector } from './src/hooks/useStore';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { selectIsRestored } from './src/redux/slices/session';
+import { startSession } from './src/redux/startSession';
+import { createStore } from './src/redux/store';
+import { installSetup } from './src/services/setup';
+import type { AppSetup } from './src/types/setup';
+
+function AppContent({ Overlay }: Pick<AppSetup, 'Overlay'>) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isRestored = useAppSelector(selectIsRestored);
+  useLanguagePreference();
+  useConnectionMonitor();
+  if (!isRestored || (!areFontsLoaded && !fontError)) return null;
+  return (
+    <UiProvider>
+      <StatusBar style="light" />
+      <ErrorBoundary>
+        <AppNavigator onReady={SplashScreen.hide} />
+      </ErrorBoundary>
+      {Overlay && <Overlay />}
+    </UiProvider>
+  );
+}
+
+export function createApp(setup: AppSetup) {
+  installSetup(setup);
+  void SplashScreen.preventAutoHideAsync();
+  const store = createStore();
+  void store.dispatch(startSession());
+  return function App() {
+    return (
+      <Provider store={store}>
+        <AppContent Overlay={setup.Overlay} />
+      </Provider>
+    );
+  };
+}

@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@ayari/domain/time/durations';
+import { useEffect } from 'react';
+import { setBackendReachable, setHasNetwork } from '../redux/slices/connection';
+import { selectUid } from '../redux/slices/session';
+import { restartBackendConnection, watchBackend, watchNetwork } from '../services/connection';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** A stream that is replaced within this time does not show the offline banner. */
+const OUTAGE_DEBOUNCE_MS = 2 * SECOND_MS;
+
+export function useConnectionMonitor(): void {
+  const dispatch = useAppDispatch();
+  const uid = useAppSelector(selectUid);
+
+  useEffect(() => {
+    let hadNetwork = true;
+    return watchNetwork((hasNetwork) => {
+      if (hasNetwork !== hadNetwork) void restartBackendConnection();
+      hadNetwork = hasNetwork;
+      dispatch(setHasNetwork(hasNetwork));
+    });
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (uid === null) return;
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const reportReachability = (isReachable: boolean) => {
+      clearTimeout(timeout);
+      if (isReachable) dispatch(setBackendReachable(true));
+      else timeout = setTimeout(() => dispatch(setBackendReachable(false)), OUTAGE_DEBOUNCE_MS);
+    };
+    const stopWatching = watchBackend(uid, reportReachability);
+    return () => {
+      stopWatching();
+      reportReachability(true);
+    };
+  }, [dispatch, uid]);
+}

@@ -1,0 +1,6 @@
+import { selectIsOffline } from '../redux/slices/connection';
+import { useAppSelector } from './useStore';
+
+export function useIsOffline(): boolean {
+  return useAppSelector(selectIsOffline);
+}

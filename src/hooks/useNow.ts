@@ -1,0 +1,13 @@
+import { SECOND_MS } from '@ayari/domain/time/durations';
+import { useEffect, useState } from 'react';
+import { getNowMs } from '../services/setup';
+
+/** The current time in epoch milliseconds, refreshed every `intervalMs`. */
+export function useNow(intervalMs = 30 * SECOND_MS): number {
+  const [nowMs, setNowMs] = useState(getNowMs);
+  useEffect(() => {
+    const interval = setInterval(() => setNowMs(getNowMs()), intervalMs);
+    return () => clearInterval(interval);
+  }, [intervalMs]);
+  return nowMs;
+}

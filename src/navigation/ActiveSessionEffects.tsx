@@ -1,0 +1,4 @@
+/** Background work that runs while an active user is signed in, whichever screen is open. */
+export function ActiveSessionEffects() {
+  return null;
+}

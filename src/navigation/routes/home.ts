@@ -1,0 +1,4 @@
+import type { HomeParams } from '../../types/routes/home';
+import type { RouteTable } from '../routeTable';
+
+export const HOME_ROUTES: RouteTable<HomeParams> = {};

@@ -1,0 +1,31 @@
+import {
+  GoogleAuthProvider,
+  onAuthStateChanged,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { getFirebase } from './firebase';
+
+export function watchAuthUid(onChange: (uid: string | null) => void): () => void {
+  return onAuthStateChanged(getFirebase().auth, (user) => onChange(user?.uid ?? null));
+}
+
+/** What the sign-in method knows of the user, for prefilling a new profile. */
+export function getAuthIdentity(): { displayName: string | null; phone: string | null } {
+  const user = getFirebase().auth.currentUser;
+  return { displayName: user?.displayName ?? null, phone: user?.phoneNumber ?? null };
+}
+
+export async function signInWithToken(customToken: string): Promise<void> {
+  await signInWithCustomToken(getFirebase().auth, customToken);
+}
+
+export async function signInWithGoogle(idToken: string): Promise<void> {
+  await signInWithCredential(getFirebase().auth, GoogleAuthProvider.credential(idToken));
+}
+
+/** Needs no network. */
+export function signOutUser(): Promise<void> {
+  return signOut(getFirebase().auth);
+}

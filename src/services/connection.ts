@@ -1,0 +1,30 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { getFirebase } from './firebase';
+
+export function watchNetwork(onChange: (hasNetwork: boolean) => void): () => void {
+  const reportState = (state: NetworkState) => onChange(state.isConnected !== false);
+  void getNetworkStateAsync().then(reportState);
+  const subscription = addNetworkStateListener(reportState);
+  return () => subscription.remove();
+}
+
+/**
+ * Detects a connection that carries no data. The SDK shares one target between this listener and
+ * the app's own listener on the user, so it costs no read.
+ */
+export function watchBackend(uid: string, onChange: (isReachable: boolean) => void): () => void {
+  return onSnapshot(
+    doc(getFirebase().firestore, 'users', uid),
+    { includeMetadataChanges: true },
+    (snapshot) => onChange(!snapshot.metadata.fromCache),
+    () => onChange(true),
+  );
+}
+
+/** Opens a new stream now, where the SDK would wait out a back-off or a dead connection. */
+export async function restartBackendConnection(): Promise<void> {
+  const { firestore } = getFirebase();
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
+}

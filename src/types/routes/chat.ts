@@ -1,0 +1,6 @@
+export type ChatParams = {
+  ChatRoom: { conversationId: string };
+  NewChat: undefined;
+  NewGroup: undefined;
+  ChatDetails: { conversationId: string };
+};

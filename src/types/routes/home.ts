@@ -1,0 +1,3 @@
+export type HomeParams = {
+  Notices: undefined;
+};

@@ -1,0 +1,4 @@
+export type RentalParams = {
+  RentalRequests: { tab: 'lending' | 'borrowing' } | undefined;
+  Rental: { rentalId: string };
+};
