@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@ayari/domain/time/durations';
 import { useEffect, useState } from 'react';
-import { getNowMs } from '../services/setup';
+import { getNowMs, getSetup } from '../services/setup';
 
 /** The current time in epoch milliseconds, refreshed every `intervalMs`. */
 export function useNow(intervalMs = 30 * SECOND_MS): number {
@@ -9,5 +9,6 @@ export function useNow(intervalMs = 30 * SECOND_MS): number {
     const interval = setInterval(() => setNowMs(getNowMs()), intervalMs);
     return () => clearInterval(interval);
   }, [intervalMs]);
+  useEffect(() => getSetup().clock?.subscribe?.(() => setNowMs(getNowMs())), []);
   return nowMs;
 }

@@ -20,7 +20,8 @@ export interface AppSetup {
   config: AppConfig;
   /** Runs once, before the clients are first used. */
   connectFirebase?: (clients: FirebaseClients) => void;
-  clock?: { now: () => number };
+  /** Defaults to the device's clock. `subscribe` reports a jump in time. */
+  clock?: { now: () => number; subscribe?: (onChange: () => void) => () => void };
   /** Without it, the Google button is not shown. */
   useGoogleSignIn?: () => GoogleSignIn;
   pushNotifier?: Pick<PushNotifier, 'register'>;
