@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, type Spacing } from '../../constants/theme';
+import { colors, radii, type Spacing } from '../../constants/theme';
+import { gapStyles, paddingStyles } from './spacingStyles';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -25,12 +26,7 @@ export function Card({
   style,
   ...props
 }: CardProps) {
-  const cardStyle = [
-    styles.card,
-    styles[variant],
-    { gap: spacing[gap], padding: spacing[padding] },
-    style,
-  ];
+  const cardStyle = [styles.card, styles[variant], gapStyles[gap], paddingStyles[padding], style];
   if (!onPress) return <View style={cardStyle} {...props} />;
   return <Touchable label={label} onPress={() => onPress()} style={cardStyle} {...props} />;
 }

@@ -28,7 +28,7 @@ export function CodeBox({ code, label, hint, copyable = false }: CodeBoxProps) {
   }
 
   return (
-    <Card variant="emphasis" gap="sm" style={styles.card}>
+    <Card variant="emphasis" style={styles.card}>
       {label ? (
         <Text variant="overline" tone="secondary" align="center">
           {label}

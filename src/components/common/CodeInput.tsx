@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@ayari/domain/text/normalizeDigits';
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, typography } from '../../constants/theme';
@@ -18,10 +19,16 @@ interface CodeInputProps extends FieldProps {
   ref?: Ref<TextInput>;
 }
 
-/** Prefers a run of exactly `length` digits, so that pasting a whole SMS yields its code. */
-function extractCode(text: string, length: number): string {
-  const digitRuns = text.match(/\d+/g) ?? [];
-  return digitRuns.find((run) => run.length === length) ?? digitRuns.join('').slice(0, length);
+/** Returns the code after an edit from `value` to `text`. An edit with excess digits is ignored. */
+function extractCode(text: string, value: string, length: number): string {
+  const normalizedText = normalizeDigits(text);
+  const insertedText = normalizedText.startsWith(value)
+    ? normalizedText.slice(value.length)
+    : normalizedText;
+  // A pasted code, or a whole SMS that contains one, replaces the digits already typed.
+  const pastedCode = insertedText.match(/\d+/g)?.find((digitRun) => digitRun.length === length);
+  const digits = normalizedText.replace(/\D/g, '');
+  return pastedCode ?? (digits.length <= length ? digits : value);
 }
 
 export function CodeInput({

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View, type AccessibilityRole } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CenteredColumn } from './CenteredColumn';
 
@@ -38,6 +38,8 @@ export function ModalFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // In a browser, Modal clears `role` during its animation and under another modal.
+      accessibilityRole={'dialog' as AccessibilityRole}
       visible={visible}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}

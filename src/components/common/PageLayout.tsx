@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, type Spacing } from '../../constants/theme';
+import { gapStyles, paddingStyles } from './spacingStyles';
 
 export interface PageContentProps {
   children?: ReactNode;
@@ -50,7 +51,7 @@ export function PageLayout({
     paddingRight: insets.right,
     paddingBottom: bottomInset,
   };
-  const contentSpacing = { padding: spacing[padding], gap: spacing[gap] };
+  const contentSpacing = [paddingStyles[padding], gapStyles[gap]];
 
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms need

@@ -1,5 +1,6 @@
 import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, type Spacing } from '../../constants/theme';
+import type { Spacing } from '../../constants/theme';
+import { gapStyles } from './spacingStyles';
 
 export interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -10,6 +11,6 @@ export interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && { flex: 1 }, style]} {...props} />;
+  const layout = { alignItems: align, justifyContent: justify };
+  return <View style={[gapStyles[gap], layout, fill && { flex: 1 }, style]} {...props} />;
 }

@@ -24,8 +24,8 @@ export function SwitchRow({ value, onChange, disabled, ...labelProps }: SwitchRo
         <RowLabel {...labelProps} />
       </Pressable>
       <Switch
-        aria-label={labelProps.label}
-        hitSlop={spacing.md}
+        // The native Switch does not map aria-label.
+        accessibilityLabel={labelProps.label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
