@@ -10,6 +10,7 @@ import type { ParseResult } from '../parseResult';
 import { isCountryCode, type CountryCode } from '../places/countries';
 import { createParserSchema } from '../text/createParserSchema';
 import { normalizeDigits } from '../text/normalizeDigits';
+import { formatPhone, getCallingCode, getPhoneCountry } from './formatPhone';
 
 export type PhoneErrorCode =
   | 'phone_required'
@@ -91,4 +92,18 @@ export const phoneSchema = z.string().refine((text) => {
 /** A form schema from typed text to E.164. Its issue message is a PhoneErrorCode. */
 export function createPhoneTextSchema(country: CountryCode) {
   return createParserSchema((text) => parsePhone(text, country));
+}
+
+/** Splits off the calling code. Returns null unless `text` is a complete international number. */
+export function splitInternationalPhone(
+  text: string,
+): { country: CountryCode; nationalText: string } | null {
+  const result = parseNumber(normalizePhoneText(text));
+  if (!result.ok) return null;
+  const country = getPhoneCountry(result.value);
+  if (!country) return null;
+  return {
+    country,
+    nationalText: formatPhone(result.value).replace(getCallingCode(country), '').trim(),
+  };
 }

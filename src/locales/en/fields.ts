@@ -1,9 +1,4 @@
 export const fields = {
-  day: {
-    today: 'Today',
-    tomorrow: 'Tomorrow',
-    yesterday: 'Yesterday',
-  },
   country: {
     choose: 'Choose a country',
     search: 'Country or calling code',
@@ -17,8 +12,6 @@ export const fields = {
     date: 'Choose a date',
     time: 'Choose a time',
     clear: 'Clear {{label}}',
-    done: 'Done',
-    cancel: 'Cancel',
   },
   validation: {
     required: 'Fill this in to continue.',

@@ -2,11 +2,6 @@ import type { Translation } from '@ayari/domain/languages';
 import type { fields as english } from '../en/fields';
 
 export const fields: Translation<typeof english> = {
-  day: {
-    today: 'Aujourd’hui',
-    tomorrow: 'Demain',
-    yesterday: 'Hier',
-  },
   country: {
     choose: 'Choisir un pays',
     search: 'Pays ou indicatif',
@@ -20,8 +15,6 @@ export const fields: Translation<typeof english> = {
     date: 'Choisir une date',
     time: 'Choisir une heure',
     clear: 'Effacer : {{label}}',
-    done: 'Valider',
-    cancel: 'Annuler',
   },
   validation: {
     required: 'Remplissez ce champ pour continuer.',

@@ -2,11 +2,6 @@ import type { Translation } from '@ayari/domain/languages';
 import type { fields as english } from '../en/fields';
 
 export const fields: Translation<typeof english> = {
-  day: {
-    today: 'Leo',
-    tomorrow: 'Kesho',
-    yesterday: 'Jana',
-  },
   country: {
     choose: 'Chagua nchi',
     search: 'Nchi au msimbo wa simu',
@@ -20,8 +15,6 @@ export const fields: Translation<typeof english> = {
     date: 'Chagua tarehe',
     time: 'Chagua saa',
     clear: 'Futa {{label}}',
-    done: 'Sawa',
-    cancel: 'Ghairi',
   },
   validation: {
     required: 'Jaza sehemu hii ili kuendelea.',
