@@ -1,1 +1,30 @@
-export const photos = {} as const;
+export const photos = {
+  photo: 'Photo',
+  position: 'Photo {{position}} of {{total}}',
+  add: 'Add a photo',
+  change: 'Change photo',
+  camera: 'Take a photo',
+  library: 'Choose from gallery',
+  remove: 'Remove photo',
+  cover: 'Cover',
+  makeCover: 'Use as cover',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  preparing: 'Shrinking to save your data…',
+  sending: 'Sending',
+  notSent: 'Not sent',
+  notSentTitle_one: '{{count}} photo wasn’t sent',
+  notSentTitle_other: '{{count}} photos weren’t sent',
+  sendAgain: 'Send again',
+  loadFailed: 'This photo didn’t load',
+  pickError: {
+    unreadable: 'That file isn’t a photo we can open. Choose another one.',
+    tooMany: 'There wasn’t room for all of them, so the first ones were added.',
+    cameraDenied:
+      'Allow Ayari to use the camera in your phone’s settings, or choose from your gallery.',
+    cameraFailed: 'The camera didn’t give a photo. Try again, or choose from your gallery.',
+  },
+  openSettings: 'Open settings',
+} as const;
