@@ -1,4 +1,4 @@
-import { getTown, listTowns, type Town } from './towns';
+import { filterTownsByPosition, getTown, type Town } from './towns';
 
 export interface Point {
   lat: number;
@@ -14,9 +14,9 @@ export interface Bounds {
 
 const EARTH_RADIUS_KM = 6371;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
-const MAX_NEAREST_TOWN_KM = 300;
+const NEARBY_RADIUS_KM = 300;
 
 /** The great-circle distance, by the haversine formula. */
 export function getDistanceKm(a: Point, b: Point): number {
@@ -38,28 +38,32 @@ export function getBounds(points: readonly Point[]): Bounds {
   };
 }
 
-/** The town or suburb nearest to `point`, if one lies within MAX_NEAREST_TOWN_KM. */
-export function findNearestTown(point: Point): Town | undefined {
-  let nearestTown: Town | undefined;
-  let nearestKm = MAX_NEAREST_TOWN_KM;
-  for (const town of listTowns()) {
-    const distanceKm = getDistanceKm(point, town);
-    if (distanceKm < nearestKm) {
-      nearestTown = town;
-      nearestKm = distanceKm;
-    }
-  }
-  return nearestTown;
+/** The towns and suburbs within `radiusKm` of `center`, most populous first. */
+export function listTownsWithin(center: Point, radiusKm: number): Town[] {
+  const radiusDegrees = radiusKm / KM_PER_DEGREE;
+  return filterTownsByPosition(
+    (lat, lng) =>
+      Math.abs(lat - center.lat) <= radiusDegrees &&
+      getDistanceKm(center, { lat, lng }) <= radiusKm,
+  );
 }
 
-/** The `count` cities nearest to `townId`, nearest first, without suburbs or its own city. */
+function listTownsByDistance(center: Point): Town[] {
+  return listTownsWithin(center, NEARBY_RADIUS_KM)
+    .map((town) => ({ town, distanceKm: getDistanceKm(center, town) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .map(({ town }) => town);
+}
+
+/** The town or suburb nearest to `point`, if one lies within NEARBY_RADIUS_KM. */
+export function findNearestTown(point: Point): Town | undefined {
+  return listTownsByDistance(point)[0];
+}
+
+/** Up to `count` cities near `townId`, nearest first, without suburbs or its own city. */
 export function listNearbyTowns(townId: string, count: number): Town[] {
   const origin = getTown(townId);
-  return listTowns()
+  return listTownsByDistance(origin)
     .filter((town) => town.id === town.city_id && town.id !== origin.city_id)
-    .map((town) => ({ town, distanceKm: getDistanceKm(origin, town) }))
-    .filter(({ distanceKm }) => distanceKm <= MAX_NEAREST_TOWN_KM)
-    .sort((a, b) => a.distanceKm - b.distanceKm)
-    .slice(0, count)
-    .map(({ town }) => town);
+    .slice(0, count);
 }

@@ -21,10 +21,10 @@ export interface Town {
 // nothing to load. A row is parsed on first use. scripts/towns/serializeTowns.ts writes them.
 type TownRow = [
   id: string,
-  name: string,
-  regionIndex: string,
   lat: string,
   lng: string,
+  name: string,
+  regionIndex: string,
   population: string,
   cityId?: string,
 ];
@@ -51,8 +51,12 @@ function getRow(rows: string[], index: number): string {
   return row;
 }
 
+function parseCoordinate(field: string): number {
+  return parseInt(field, INTEGER_RADIX) / COORDINATE_SCALE;
+}
+
 function parseTown(row: string): Town {
-  const [id, name, regionIndex, lat, lng, population, cityId] = row.split('|') as TownRow;
+  const [id, lat, lng, name, regionIndex, population, cityId] = row.split('|') as TownRow;
   regionRows ??= tables.regions.split('\n');
   const regionRow = getRow(regionRows, parseInt(regionIndex, INTEGER_RADIX));
   const [country, region, timeZone] = regionRow.split('|') as RegionRow;
@@ -61,8 +65,8 @@ function parseTown(row: string): Town {
     name: decodeURIComponent(name),
     country,
     region: decodeURIComponent(region),
-    lat: parseInt(lat, INTEGER_RADIX) / COORDINATE_SCALE,
-    lng: parseInt(lng, INTEGER_RADIX) / COORDINATE_SCALE,
+    lat: parseCoordinate(lat),
+    lng: parseCoordinate(lng),
     time_zone: timeZone,
     population: parseInt(population, INTEGER_RADIX),
     city_id: cityId ?? id,
@@ -101,6 +105,20 @@ export function listTowns(): readonly Town[] {
 /** Equals `listTowns()[index]`, but parses only that row. */
 export function getTownAtIndex(index: number): Town {
   return parseTown(getRow(getTownRows(), index));
+}
+
+/** Filters `listTowns()`, but parses only the coordinates of the rows that it rejects. */
+export function filterTownsByPosition(predicate: (lat: number, lng: number) => boolean): Town[] {
+  return getTownRows()
+    .filter((row) => {
+      const latOffset = row.indexOf('|') + 1;
+      const lngOffset = row.indexOf('|', latOffset) + 1;
+      return predicate(
+        parseCoordinate(row.slice(latOffset, lngOffset - 1)),
+        parseCoordinate(row.slice(lngOffset, row.indexOf('|', lngOffset))),
+      );
+    })
+    .map(parseTown);
 }
 
 export const townIdSchema = z

@@ -4,8 +4,9 @@ import { DELTA_LETTERS, OUTLINE_SCALE, ZERO_DELTA_INDEX } from '@ayari/domain/to
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { getBounds, isPointInPolygon } from 'geolib';
 import { feature } from 'topojson-client';
+import type { GeometryCollection, Topology } from 'topojson-specification';
 
-type Topology = Parameters<typeof feature>[0];
+type WorldAtlas = Topology<{ countries: GeometryCollection }>;
 
 function toPoint([lng = 0, lat = 0]: Position): Point {
   return { lat, lng };
@@ -42,8 +43,10 @@ function containsAnyTown(ring: Point[], towns: Point[]): boolean {
 /** Returns the rings of each country that contains one of `towns`, for domain/towns/outlines.ts. */
 export function buildOutlines(towns: Point[]): string[] {
   const atlasPath = require.resolve('world-atlas/countries-50m.json');
-  const topology = JSON.parse(readFileSync(atlasPath, 'utf8')) as Topology;
-  const countries = feature(topology, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
+  const topology = JSON.parse(readFileSync(atlasPath, 'utf8')) as WorldAtlas;
+  const countries = feature(topology, topology.objects.countries) as FeatureCollection<
+    Polygon | MultiPolygon
+  >;
   return countries.features
     .map(({ geometry }) => listOuterRings(geometry))
     .filter((rings) => rings.some((ring) => containsAnyTown(ring, towns)))

@@ -20,10 +20,10 @@ export function serializeTowns(towns: SourceTown[]): { regions: string; towns: s
   const townRows = towns.map((town) =>
     [
       town.id,
-      escapeField(town.name),
-      encodeInteger(regionRows.indexOf(serializeRegion(town))),
       encodeInteger(town.lat * COORDINATE_SCALE),
       encodeInteger(town.lng * COORDINATE_SCALE),
+      escapeField(town.name),
+      encodeInteger(regionRows.indexOf(serializeRegion(town))),
       encodeInteger(town.population),
       ...(town.city_id === town.id ? [] : [town.city_id]),
     ].join('|'),
