@@ -31,6 +31,10 @@ service cloud.firestore {
       allow get: if isUser(uid);
     }
 
+    match /signUps/{uid} {
+      allow get: if isUser(uid);
+    }
+
     match /profiles/{uid} {
       allow read: if isSignedIn();
     }

@@ -3,6 +3,7 @@ import { Refusal } from '@ayari/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@ayari/domain/time/durations';
 import { decodeTimestamps } from '@ayari/domain/timestamps';
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { HttpsError, onCall, onRequest, type Request } from 'firebase-functions/https';
@@ -84,7 +85,8 @@ function createSweepSchedule(server: Server, region: Region) {
 
 /** Builds every Cloud Function, keyed by its deployed name. */
 export function createFunctions(ports: Ports, { region, scheduleRegion }: Regions) {
-  const server: Server = { db: getFirestore(initializeApp()), ports };
+  const app = initializeApp();
+  const server: Server = { db: getFirestore(app), auth: getAuth(app), ports };
   const functions: Record<string, unknown> = { sweep: createSweepSchedule(server, scheduleRegion) };
   for (const name of CALLABLE_NAMES) {
     functions[name] = createCallable(server, region, name);

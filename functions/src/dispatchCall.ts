@@ -9,9 +9,10 @@ import type { CallableKind } from '@ayari/domain/callables';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { ZodType, ZodTypeDef } from 'zod/v3';
 import { getCollection } from './core/collections';
-import type { Caller, HandlerByKind } from './core/handler';
+import type { Caller, CommandHandler, HandlerByKind } from './core/handler';
 import { createRequestKey, replayOutput, runOnce, type RequestKey } from './core/replay';
 import type { Server } from './core/server';
+import type { Transaction } from './core/transaction';
 import { requireActiveUser } from './core/users';
 import { HANDLERS } from './features';
 
@@ -26,28 +27,26 @@ function parseOrRefuse<Value>(schema: ZodType<Value, ZodTypeDef, unknown>, data:
   throw new Refusal('invalid_input', { field: result.error.issues[0]?.path.join('.') });
 }
 
-async function readActiveUser(server: Server, uid: string) {
-  const snapshot = await getCollection(server.db, 'users').doc(uid).get();
-  return requireActiveUser(snapshot.data());
+async function readActiveUser(server: Server, uid: string, tx?: Transaction) {
+  const reference = getCollection(server.db, 'users').doc(uid);
+  return requireActiveUser(tx ? await tx.read(reference) : (await reference.get()).data());
 }
 
-async function runCommand(
+async function runCommand<Actor>(
   server: Server,
   key: RequestKey,
-  uid: string,
-  handler: UntypedHandlers['command'],
+  handler: CommandHandler<Actor, unknown, object>,
   input: unknown,
+  getActor: (tx?: Transaction) => Actor | Promise<Actor>,
 ): Promise<object> {
-  if ('prepare' in handler) {
-    // A repeat must not depend on the provider that `prepare` calls, which may be down by now.
-    const record = (await getCollection(server.db, 'requests').doc(key.id).get()).data();
-    if (record) return replayOutput(record, key);
-    const prepared = await handler.prepare(server, await readActiveUser(server, uid), input);
-    return runCommand(server, key, uid, prepared, input);
+  if (!('prepare' in handler)) {
+    return runOnce(server, key, async (tx) => handler(tx, await getActor(tx), input));
   }
-  return runOnce(server, key, async (tx) =>
-    handler(tx, requireActiveUser(await tx.find('users', uid)), input),
-  );
+  // A repeat must not depend on the provider that `prepare` calls, which may be down by now.
+  const record = (await getCollection(server.db, 'requests').doc(key.id).get()).data();
+  if (record) return replayOutput(record, key);
+  const prepared = await handler.prepare(server, await getActor(), input);
+  return runOnce(server, key, async (tx) => prepared(tx, await getActor(tx)));
 }
 
 async function routeCall(server: Server, name: CallableName, caller: Caller, body: unknown) {
@@ -63,8 +62,8 @@ async function routeCall(server: Server, name: CallableName, caller: Caller, bod
     return route.handler(server, await readActiveUser(server, uid), input);
 
   const key = createRequestKey(uid, name, envelope.request_id, input);
-  if (route.kind === 'account') return runOnce(server, key, (tx) => route.handler(tx, uid, input));
-  return runCommand(server, key, uid, route.handler, input);
+  if (route.kind === 'account') return runCommand(server, key, route.handler, input, () => uid);
+  return runCommand(server, key, route.handler, input, (tx) => readActiveUser(server, uid, tx));
 }
 
 function isContentionError(error: unknown): boolean {

@@ -15,25 +15,24 @@ export interface Caller {
  */
 export type CommandResult<Output> = Output | Refusal | Promise<Output | Refusal>;
 
-export type CommandHandler<Input, Output> = (
-  tx: Transaction,
-  actor: User,
-  input: Input,
-) => CommandResult<Output>;
-
 /** A command with slow work to do first, outside its transaction: a provider look-up, a decode. */
-export interface PreparedHandler<Input, Output> {
+interface PreparedHandler<Actor, Input, Output> {
   prepare: (
     server: Server,
-    actor: User,
+    actor: Actor,
     input: Input,
-  ) => Promise<(tx: Transaction, actor: User) => CommandResult<Output>>;
+  ) => Promise<(tx: Transaction, actor: Actor) => CommandResult<Output>>;
 }
 
+export type CommandHandler<Actor, Input, Output> =
+  | ((tx: Transaction, actor: Actor, input: Input) => CommandResult<Output>)
+  | PreparedHandler<Actor, Input, Output>;
+
 export interface HandlerByKind<Input, Output> {
-  command: CommandHandler<Input, Output> | PreparedHandler<Input, Output>;
-  payment: CommandHandler<Input, Output> | PreparedHandler<Input, Output>;
-  account: (tx: Transaction, uid: string, input: Input) => CommandResult<Output>;
+  command: CommandHandler<User, Input, Output>;
+  payment: CommandHandler<User, Input, Output>;
+  /** The actor is a uid, because the user's document may not exist. */
+  account: CommandHandler<string, Input, Output>;
   query: (server: Server, actor: User, input: Input) => Promise<Output>;
   public: (server: Server, caller: Caller, input: Input) => Promise<Output>;
 }

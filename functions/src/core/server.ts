@@ -1,9 +1,11 @@
 import { Refusal } from '@ayari/domain/errors';
+import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Ports } from '../ports';
 
 export interface Server {
   db: Firestore;
+  auth: Pick<Auth, 'createCustomToken' | 'deleteUser'>;
   ports: Ports;
 }
 
