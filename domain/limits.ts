@@ -45,6 +45,8 @@ export const LIMITS = {
   lateCancellationMs: 24 * HOUR_MS,
   autoCompleteMs: 48 * HOUR_MS,
   clearingMs: 24 * HOUR_MS,
+  rideDelayMinutes: 12 * 60,
+  rideDurationMinutes: 14 * 24 * 60,
   boardingCodeDigits: 4,
   boardingCodeAttempts: 5,
 
