@@ -1,0 +1,47 @@
+import { LIMITS } from '@ayari/domain/limits';
+import {
+  buildBookingRequestsQuery,
+  buildPastBookingsQuery,
+  buildPastRidesQuery,
+  buildRideBookingsQuery,
+  buildRideSearchQuery,
+  buildUpcomingBookingsQuery,
+  buildUpcomingRidesQuery,
+} from '../../services/queries/rides';
+import { defineLiveDocument, defineLiveList } from './resources';
+
+/** Every seat sold separately on every leg, so that a passenger list is always one page. */
+const MAX_BOOKINGS_PER_RIDE = LIMITS.rideSeats * (LIMITS.intermediateStops + 1);
+const NEARBY_DAY_PAGE_SIZE = 10;
+
+export const rideResource = defineLiveDocument('rides', { savedCount: 10 });
+export const rideManifestResource = defineLiveDocument('rideManifests', { savedCount: 5 });
+export const bookingResource = defineLiveDocument('bookings', { savedCount: 10 });
+export const tripCardResource = defineLiveDocument('tripCards', { savedCount: 10 });
+export const routePriceResource = defineLiveDocument('routePrices');
+
+export const rideSearchResource = defineLiveList('rideSearch', buildRideSearchQuery, {
+  savedCount: 3,
+});
+export const nearbyDayRidesResource = defineLiveList('nearbyDayRides', buildRideSearchQuery, {
+  pageSize: NEARBY_DAY_PAGE_SIZE,
+});
+export const upcomingRidesResource = defineLiveList('upcomingRides', buildUpcomingRidesQuery, {
+  savedCount: 1,
+});
+export const pastRidesResource = defineLiveList('pastRides', buildPastRidesQuery);
+export const upcomingBookingsResource = defineLiveList(
+  'upcomingBookings',
+  buildUpcomingBookingsQuery,
+  { savedCount: 1 },
+);
+export const pastBookingsResource = defineLiveList('pastBookings', buildPastBookingsQuery);
+export const bookingRequestsResource = defineLiveList(
+  'bookingRequests',
+  buildBookingRequestsQuery,
+  { savedCount: 1 },
+);
+export const rideBookingsResource = defineLiveList('rideBookings', buildRideBookingsQuery, {
+  savedCount: 5,
+  pageSize: MAX_BOOKINGS_PER_RIDE,
+});
