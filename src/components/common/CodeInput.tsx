@@ -1,4 +1,4 @@
-import { normalizeDigits } from '@ayari/domain/text/normalizeDigits';
+import { toAsciiDigits } from '@ayari/domain/text/normalizeDigits';
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, typography } from '../../constants/theme';
@@ -21,7 +21,7 @@ interface CodeInputProps extends FieldProps {
 
 /** Returns the code after an edit from `value` to `text`. An edit with excess digits is ignored. */
 function extractCode(text: string, value: string, length: number): string {
-  const normalizedText = normalizeDigits(text);
+  const normalizedText = toAsciiDigits(text);
   const insertedText = normalizedText.startsWith(value)
     ? normalizedText.slice(value.length)
     : normalizedText;
@@ -46,7 +46,7 @@ export function CodeInput({
   const activeIndex = isFocused ? Math.min(value.length, length - 1) : null;
 
   function handleChangeText(text: string) {
-    const code = extractCode(text, length);
+    const code = extractCode(text, value, length);
     if (code === value) return;
     onChangeText(code);
     if (code.length === length) onComplete?.(code);

@@ -4,7 +4,6 @@ import { opacities, spacing } from '../../constants/theme';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { RowLabel, type RowLabelProps } from './RowLabel';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface MenuRowProps extends RowLabelProps {
@@ -16,22 +15,10 @@ interface MenuRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-export function MenuRow({
-  value,
-  badgeCount = 0,
-  right,
-  onPress,
-  disabled,
-  ...labelProps
-}: MenuRowProps) {
+export function MenuRow({ badgeCount = 0, right, onPress, disabled, ...labelProps }: MenuRowProps) {
   const content = (
     <>
       <RowLabel {...labelProps} />
-      {value ? (
-        <Text variant="caption" tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       <CountBadge count={badgeCount} />
       {right ?? (onPress && <Icon name="chevron-right" tone="muted" />)}
     </>
@@ -50,6 +37,5 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-  value: { maxWidth: '40%' },
   disabled: { opacity: opacities.disabled },
 });

@@ -25,6 +25,8 @@ export function RatingLabel({ average, count }: RatingLabelProps) {
   return (
     <Row
       accessible
+      wrap
+      style={{ flexShrink: 1 }}
       role="img"
       aria-label={t('rating.summary', { average: averageText, count })}
       gap="xs"

@@ -46,12 +46,12 @@ export function RouteLine({ stops, compact = false }: RouteLineProps) {
               {!isLast && <View style={styles.line} />}
             </View>
             <Stack fill gap="none" style={!isLast && (compact ? styles.compactStop : styles.stop)}>
-              <Row align="flex-start" justify="space-between">
+              <Row wrap gap="none" justify="space-between" style={styles.titleRow}>
                 <Text variant={variant} tone={tone}>
                   {stop.title}
                 </Text>
                 {stop.time ? (
-                  <Text variant={variant} tone={tone} align="right" style={styles.time}>
+                  <Text variant={variant} tone={tone} style={styles.time}>
                     {stop.time}
                   </Text>
                 ) : null}
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2, borderRadius: radii.pill, backgroundColor: colors.border },
   stop: { paddingBottom: spacing.lg },
   compactStop: { paddingBottom: spacing.sm },
-  time: { flexShrink: 0, maxWidth: '55%', fontVariant: ['tabular-nums'] },
+  titleRow: { columnGap: spacing.md },
+  time: { fontVariant: ['tabular-nums'] },
 });

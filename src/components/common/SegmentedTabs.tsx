@@ -27,7 +27,12 @@ export function SegmentedTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <Text variant="bodyStrong" tone={isSelected ? 'accent' : 'secondary'} align="center">
+            <Text
+              variant="bodyStrong"
+              tone={isSelected ? 'accent' : 'secondary'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {option.label}
             </Text>
             <CountBadge count={option.badgeCount ?? 0} />

@@ -22,7 +22,7 @@ export function Text({ variant = 'body', tone = 'primary', align, style, ...prop
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: textColors[tone], textAlign: align, flexShrink: 1 },
+        { color: textColors[tone], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...props}
