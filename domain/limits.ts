@@ -17,6 +17,9 @@ export const LIMITS = {
   photoPixels: 25_000_000,
   carPhotos: 6,
   groupMembers: 256,
+  outboxMessages: 50,
+  /** The outbox is one AsyncStorage row, which holds 2 MB on Android. */
+  outboxPhotos: 5,
 
   pendingRequests: 10,
   openRides: 100,

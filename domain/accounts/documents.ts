@@ -46,7 +46,7 @@ export interface Profile extends PersonSummary {
   trips_completed: number;
   trips_cancelled: number;
   /** Folded prefixes of each word of the name; empty while the user is not active. */
-  name_prefixes: string[];
+  name_prefixes: Record<string, true>;
   created_at: number;
 }
 
@@ -75,7 +75,43 @@ export interface Usage {
   daily_counts: Partial<Record<DailyCounter, number>>;
 }
 
+/** signInCodes/{phone hash}: the latest code sent to a number. */
+export interface SignInCode {
+  id: string;
+  /** `null` once the code has been used. */
+  code_hash: string | null;
+  salt: string;
+  failed_attempts: number;
+  code_expires_at: number;
+  /** The sends of the last hour, oldest first. */
+  sent_at: number[];
+  expires_at: number;
+}
+
+/** signInCounters/{scope}_{window}: the codes sent for one IP address, or in total. */
+export interface SignInCounter {
+  id: string;
+  count: number;
+  expires_at: number;
+}
+
+/** phoneLinks/{phone hash}: the account that a verified number opens. */
+export interface PhoneLink {
+  id: string;
+  user_id: string;
+}
+
+/** signUps/{uid}: holds a new account's verified number until its profile is first saved. */
+export interface SignUp {
+  id: string;
+  verified_phone: string;
+}
+
 export interface AccountCollections {
+  signInCodes: SignInCode;
+  signInCounters: SignInCounter;
+  phoneLinks: PhoneLink;
+  signUps: SignUp;
   users: User;
   profiles: Profile;
   usage: Usage;

@@ -1,5 +1,5 @@
 import type { PersonSummary, Profile, User } from './documents';
-import { listNamePrefixes } from './nameSearch';
+import { buildNamePrefixes } from './nameSearch';
 
 export function isActive(user: Pick<User, 'status'>): boolean {
   return user.status === 'active';
@@ -22,7 +22,7 @@ export function toProfile(user: User): Profile {
     home_town_id: user.home_town_id,
     trips_completed: user.trips_completed,
     trips_cancelled: user.trips_cancelled,
-    name_prefixes: isActive(user) ? listNamePrefixes(user.display_name) : [],
+    name_prefixes: isActive(user) ? buildNamePrefixes(user.display_name) : {},
     created_at: user.created_at,
   };
 }

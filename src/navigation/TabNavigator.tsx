@@ -20,6 +20,11 @@ const TAB_ICONS: Record<keyof TabParams, { focused: IconName; blurred: IconName 
   Profile: { focused: 'account-circle', blurred: 'account-circle-outline' },
 };
 
+function formatBadge(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > 9 ? '9+' : String(count);
+}
+
 export function TabNavigator() {
   const { t } = useTranslation('tabs');
   const insets = useSafeAreaInsets();
@@ -48,7 +53,7 @@ export function TabNavigator() {
       <Tabs.Screen
         name="Chat"
         getComponent={() => ChatListScreen}
-        options={{ tabBarBadge: unreadCount > 0 ? unreadCount : undefined }}
+        options={{ tabBarBadge: formatBadge(unreadCount) }}
       />
       <Tabs.Screen name="Wallet" getComponent={() => WalletScreen} />
       <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
