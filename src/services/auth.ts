@@ -11,10 +11,9 @@ export function watchAuthUid(onChange: (uid: string | null) => void): () => void
   return onAuthStateChanged(getFirebase().auth, (user) => onChange(user?.uid ?? null));
 }
 
-/** What the sign-in method knows of the user, for prefilling a new profile. */
-export function getAuthIdentity(): { displayName: string | null; phone: string | null } {
-  const user = getFirebase().auth.currentUser;
-  return { displayName: user?.displayName ?? null, phone: user?.phoneNumber ?? null };
+/** The name on the user's Google account, for prefilling a new profile. */
+export function getAuthDisplayName(): string | null {
+  return getFirebase().auth.currentUser?.displayName ?? null;
 }
 
 export async function signInWithToken(customToken: string): Promise<void> {

@@ -1,6 +1,20 @@
 import type { accountContract } from '@ayari/domain/accounts/contract';
 import type { Feature } from '../core/feature';
+import { eraseAccount } from './eraseAccount';
+import { saveProfile } from './saveProfile';
+import { sendSignInCode } from './sendSignInCode';
+import { setLanguage, setSmsNotices } from './settings';
+import { verifyPhone } from './verifyPhone';
+import { verifySignInCode } from './verifySignInCode';
 
 export const accountFeature: Feature<keyof typeof accountContract> = {
-  handlers: {},
+  handlers: {
+    sendSignInCode,
+    verifySignInCode,
+    verifyPhone,
+    saveProfile,
+    setLanguage,
+    setSmsNotices,
+  },
+  eraseUser: eraseAccount,
 };

@@ -1,4 +1,93 @@
 import type { Translation } from '@ayari/domain/languages';
 import type { profile as english } from '../en/profile';
 
-export const profile: Translation<typeof english> = {};
+export const profile: Translation<typeof english> = {
+  setup: {
+    title: 'Créez votre profil',
+    message: 'Vos compagnons de route voient votre nom, votre photo et votre ville.',
+  },
+  edit: {
+    title: 'Modifier le profil',
+    saved: 'Profil enregistré.',
+  },
+  form: {
+    photo: 'Photo (facultative)',
+    photoPending: 'Attendez l’envoi de la photo, ou retirez-la.',
+    name: 'Nom',
+    namePlaceholder: 'Prénom et nom',
+    otherPhone: 'La connexion et les retraits utilisent toujours le {{phone}}.',
+    gender: 'Genre',
+    genderHint:
+      'Déclaré par vous, jamais montré aux autres. Les femmes voient et réservent les trajets entre femmes.',
+    country: 'Pays',
+    homeTown: 'Ville de résidence',
+    invalid: 'Vérifiez les champs en rouge.',
+  },
+  genders: {
+    female: 'Femme',
+    male: 'Homme',
+    undisclosed: 'Je préfère ne pas le dire',
+  },
+  hero: {
+    rating: 'Note',
+    completed: 'Trajets effectués',
+    cancelled: 'Trajets annulés',
+    memberSince: 'Membre depuis {{month}}',
+  },
+  menu: {
+    account: 'Compte',
+    travel: 'Voyages',
+    safety: 'Sécurité',
+    settings: 'Réglages',
+    about: 'À propos d’Ayari',
+    publicProfile: 'Mon profil public et mes avis',
+    verifyHint: 'Obtenez la coche et retirez vos gains',
+    MyTrips: 'Mes trajets',
+    MyCars: 'Mes voitures',
+    RouteAlerts: 'Alertes de trajet',
+    TrustedContacts: 'Contacts de confiance',
+    BlockedPeople: 'Personnes bloquées',
+    SafetyTips: 'Conseils de sécurité',
+    Help: 'Aide',
+    Terms: 'Conditions',
+    Privacy: 'Confidentialité',
+    Credits: 'Sources des données',
+    smsNotices: 'Avis par SMS',
+    smsNoticesHint: 'L’essentiel de vos trajets, même sans internet',
+    version: 'Ayari {{version}}',
+  },
+  public: {
+    title: 'Profil',
+    reviews: 'Avis',
+    noReviews: 'Pas encore d’avis',
+    noReviewsMessage: 'Les avis apparaissent ici après un trajet ou une location.',
+    goneTitle: 'Cette personne a quitté Ayari',
+    goneMessage: 'Son profil n’est plus disponible.',
+    formerMember: 'Ancien membre',
+    contexts: {
+      booking: 'Trajet',
+      rental: 'Location',
+    },
+  },
+  rate: {
+    titles: {
+      booking: 'Notez votre trajet',
+      rental: 'Notez votre location',
+    },
+    question: 'Comment ça s’est passé avec {{name}} ?',
+    stars: 'Votre note',
+    chooseStars: 'Choisissez de 1 à 5 étoiles.',
+    levels: {
+      bad: 'Mauvais',
+      poor: 'Décevant',
+      fair: 'Correct',
+      good: 'Bien',
+      excellent: 'Excellent',
+    },
+    comment: 'Commentaire (facultatif)',
+    commentPlaceholder: 'Que doit savoir la prochaine personne ?',
+    note: 'Votre note apparaît sur son profil avec votre nom et ne peut plus être modifiée.',
+    submit: 'Envoyer la note',
+    sent: 'Merci, votre note est enregistrée.',
+  },
+};

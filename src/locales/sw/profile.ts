@@ -1,4 +1,93 @@
 import type { Translation } from '@ayari/domain/languages';
 import type { profile as english } from '../en/profile';
 
-export const profile: Translation<typeof english> = {};
+export const profile: Translation<typeof english> = {
+  setup: {
+    title: 'Weka wasifu wako',
+    message: 'Unaosafiri nao huona jina, picha na mji wako.',
+  },
+  edit: {
+    title: 'Hariri wasifu',
+    saved: 'Wasifu umehifadhiwa.',
+  },
+  form: {
+    photo: 'Picha (si lazima)',
+    photoPending: 'Subiri picha itumwe, au uiondoe.',
+    name: 'Jina',
+    namePlaceholder: 'Jina la kwanza na la ukoo',
+    otherPhone: 'Bado unaingia na kulipwa kupitia {{phone}}.',
+    gender: 'Jinsia',
+    genderHint:
+      'Unaitaja mwenyewe na haionyeshwi kwa wengine. Wanawake huona na kuweka nafasi kwenye safari za wanawake pekee.',
+    country: 'Nchi',
+    homeTown: 'Mji wa nyumbani',
+    invalid: 'Kagua sehemu zenye rangi nyekundu.',
+  },
+  genders: {
+    female: 'Mwanamke',
+    male: 'Mwanamume',
+    undisclosed: 'Sipendi kusema',
+  },
+  hero: {
+    rating: 'Tathmini',
+    completed: 'Safari zilizokamilika',
+    cancelled: 'Safari zilizoghairiwa',
+    memberSince: 'Mwanachama tangu {{month}}',
+  },
+  menu: {
+    account: 'Akaunti',
+    travel: 'Usafiri',
+    safety: 'Usalama',
+    settings: 'Mipangilio',
+    about: 'Kuhusu Ayari',
+    publicProfile: 'Wasifu wangu wa umma na maoni',
+    verifyHint: 'Pata alama, na utoe mapato yako',
+    MyTrips: 'Safari zangu',
+    MyCars: 'Magari yangu',
+    RouteAlerts: 'Arifa za njia',
+    TrustedContacts: 'Watu ninaowaamini',
+    BlockedPeople: 'Watu waliozuiwa',
+    SafetyTips: 'Vidokezo vya usalama',
+    Help: 'Msaada',
+    Terms: 'Masharti',
+    Privacy: 'Faragha',
+    Credits: 'Vyanzo vya data',
+    smsNotices: 'Taarifa kwa SMS',
+    smsNoticesHint: 'Habari za dharura za safari, hata bila data',
+    version: 'Ayari {{version}}',
+  },
+  public: {
+    title: 'Wasifu',
+    reviews: 'Maoni',
+    noReviews: 'Bado hakuna maoni',
+    noReviewsMessage: 'Maoni huonekana hapa baada ya safari au ukodishaji kukamilika.',
+    goneTitle: 'Mtu huyu ameondoka Ayari',
+    goneMessage: 'Wasifu wake haupatikani tena.',
+    formerMember: 'Mwanachama wa zamani',
+    contexts: {
+      booking: 'Safari',
+      rental: 'Ukodishaji wa gari',
+    },
+  },
+  rate: {
+    titles: {
+      booking: 'Tathmini safari yako',
+      rental: 'Tathmini ukodishaji',
+    },
+    question: 'Ilikuwaje na {{name}}?',
+    stars: 'Tathmini yako',
+    chooseStars: 'Chagua nyota 1 hadi 5.',
+    levels: {
+      bad: 'Mbaya',
+      poor: 'Hairidhishi',
+      fair: 'Wastani',
+      good: 'Nzuri',
+      excellent: 'Bora kabisa',
+    },
+    comment: 'Maoni (si lazima)',
+    commentPlaceholder: 'Mtu anayefuata ajue nini?',
+    note: 'Tathmini yako itaonekana kwenye wasifu wake pamoja na jina lako, na haibadilishwi.',
+    submit: 'Tuma tathmini',
+    sent: 'Asante. Tathmini yako imepokelewa.',
+  },
+};

@@ -1,0 +1,22 @@
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+
+interface StepHeadingProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+export function StepHeading({ icon, title, message }: StepHeadingProps) {
+  return (
+    <Stack gap="sm">
+      <IconTile icon={icon} size={48} />
+      <Text role="heading" aria-level={2} variant="title">
+        {title}
+      </Text>
+      <Text tone="secondary">{message}</Text>
+    </Stack>
+  );
+}

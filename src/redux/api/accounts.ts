@@ -1,0 +1,3 @@
+import { defineLiveDocument } from './resources';
+
+export const signUpResource = defineLiveDocument('signUps');
