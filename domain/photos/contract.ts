@@ -4,7 +4,7 @@ import { photoUrlSchema } from './photoUrl';
 
 export const photoContract = {
   // The handler checks the length of `base64`, so that its refusal can name the limit.
-  uploadPhoto: defineCallable('command', { base64: z.string() }, { url: photoUrlSchema }),
+  uploadPhoto: defineCallable('account', { base64: z.string() }, { url: photoUrlSchema }),
 };
 
 export type PhotoRefusalCode =

@@ -58,6 +58,17 @@ describe('uploadPhoto', () => {
     });
   });
 
+  it('accepts a caller who has no profile yet', async () => {
+    expect(await findPhoto(await uploadTestPhoto(server, 'newUser'))).toMatchObject({
+      owner_id: 'newUser',
+    });
+  });
+
+  it('refuses a suspended user', async () => {
+    const user = await server.createUser({ status: 'suspended' });
+    await expect(uploadTestPhoto(server, user.id)).rejects.toMatchObject({ code: 'suspended' });
+  });
+
   it('refuses the first upload past the daily limit', async () => {
     await runTransaction(server, async (tx) => {
       for (let count = 1; count < LIMITS.photosPerDay; count += 1) {
