@@ -1,4 +1,7 @@
+import { useLanguageSync } from '../hooks/accounts/useLanguageSync';
+
 /** Background work that runs while an active user is signed in, whichever screen is open. */
 export function ActiveSessionEffects() {
+  useLanguageSync();
   return null;
 }
