@@ -9,12 +9,12 @@ interface Path {
 
 const MAX_WAYPOINT_COUNT = 60;
 /** Assumed for a town whose population the source does not give. */
-const DEFAULT_POPULATION = 5000;
+const DEFAULT_POPULATION = 3000;
 /** Larger cities attract roads no more than one of this size. */
 const MAX_LOG_POPULATION = 13;
-const POPULATION_DISCOUNT_EXPONENT = 0.1;
+const POPULATION_DISCOUNT_EXPONENT = 0.05;
 /** An edge of this length costs twice as much per kilometre as a very short one. */
-const EDGE_DOUBLING_KM = 250;
+const EDGE_DOUBLING_KM = 150;
 const BORDER_PENALTY_KM = 100;
 
 export function getLogPopulation(town: Town): number {

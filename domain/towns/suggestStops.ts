@@ -1,6 +1,7 @@
 import { estimateRoad, getLogPopulation } from './estimateRoad';
 import { getDistanceKm, listTownsWithin, RADIANS_PER_DEGREE, type Point } from './geography';
-import { getTown, type Town } from './towns';
+import { findMainRoadPath } from './mainRoads';
+import { getCityId, getTown, type Town } from './towns';
 
 interface RoadPosition {
   /** The index of the nearest road segment plus the fraction of it that precedes the point. */
@@ -16,14 +17,19 @@ interface Candidate {
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_DETOUR_RATIO = 1.3;
+const MAX_MAIN_ROAD_DETOUR_RATIO = 1.4;
 const DETOUR_ALLOWANCE_KM = 20;
 
 // Scores are in units of ln(population).
 const MIN_SCORE = 5;
-const OFFSET_KM_PER_POINT = 6;
-const MAX_PROXIMITY_PENALTY = 4;
+const MAIN_ROAD_BONUS = 8;
+const MAIN_ROAD_PENALTY_PER_KM = 1.5;
+const ESTIMATED_ROAD_PENALTY_PER_KM = 0.05;
+const STRAIGHT_LINE_PENALTY_PER_KM = 0.025;
+const MAX_STRAIGHT_LINE_OFFSET_KM = 150;
+const MAX_PROXIMITY_PENALTY = 3;
 /** A candidate is penalised within this share of the trip's length of a selected town. */
-const SPACING_RATIO = 0.08;
+const SPACING_RATIO = 0.1;
 
 function listCitiesBetween(origin: Town, destination: Town): Town[] {
   const directKm = getDistanceKm(origin, destination);
@@ -54,7 +60,7 @@ function projectOntoSegment(point: Point, start: Point, end: Point): number {
   return squaredLength === 0 ? 0 : Math.max(0, Math.min(1, getDotProduct(point) / squaredLength));
 }
 
-function getRoadPosition(point: Point, road: Point[]): RoadPosition {
+export function getRoadPosition(point: Point, road: Point[]): RoadPosition {
   return road
     .map((start, index) => {
       const end = road[index + 1] ?? start;
@@ -65,14 +71,20 @@ function getRoadPosition(point: Point, road: Point[]): RoadPosition {
     .reduce((nearest, position) => (position.offsetKm < nearest.offsetKm ? position : nearest));
 }
 
+/** A road that stays in one country has no stops abroad, however near the border it runs. */
+function isReachable(town: Town, road: Town[]): boolean {
+  const countries = new Set(road.map(({ country }) => country));
+  return countries.size > 1 || countries.has(town.country);
+}
+
 /** Selects greedily by score, with a penalty that spreads the stops along the road. */
-function selectStops(candidates: Candidate[], origin: Town, destination: Town): Candidate[] {
+function selectStops(candidates: Candidate[], origin: Town, destination: Town): Town[] {
   const spacingKm = getDistanceKm(origin, destination) * SPACING_RATIO;
   const selected: Candidate[] = [];
   while (selected.length < MAX_SUGGESTION_COUNT) {
     const routeTowns = [origin, destination, ...selected.map(({ town }) => town)];
     const [best] = candidates
-      .filter(({ town }) => !routeTowns.includes(town))
+      .filter(({ town, score }) => score >= MIN_SCORE && !routeTowns.includes(town))
       .map((candidate) => {
         const gapKm = Math.min(...routeTowns.map((town) => getDistanceKm(town, candidate.town)));
         const penalty = MAX_PROXIMITY_PENALTY * Math.max(0, 1 - gapKm / spacingKm);
@@ -82,23 +94,49 @@ function selectStops(candidates: Candidate[], origin: Town, destination: Town): 
     if (!best || best.score < MIN_SCORE) break;
     selected.push(best);
   }
-  return selected;
+  return selected.sort((a, b) => a.progress - b.progress).map(({ town }) => town);
+}
+
+function listMainRoadStops(origin: Town, destination: Town, road: Town[]): Town[] {
+  const isListed = (town: Town) => road.some(({ id }) => id === town.id);
+  const otherCities = listCitiesBetween(origin, destination).filter(
+    (town) => !isListed(town) && isReachable(town, road),
+  );
+  const candidates = [...road.slice(1, -1), ...otherCities].map((town) => {
+    const { progress, offsetKm } = getRoadPosition(town, road);
+    const roadScore = isListed(town) ? MAIN_ROAD_BONUS : -offsetKm * MAIN_ROAD_PENALTY_PER_KM;
+    return { town, progress, score: getLogPopulation(town) + roadScore };
+  });
+  return selectStops(candidates, origin, destination);
+}
+
+/** Uses positions and populations only. The straight line hedges against a wrong road estimate. */
+export function estimateStops(origin: Town, destination: Town): Town[] {
+  const cities = listCitiesBetween(origin, destination);
+  const road = estimateRoad(origin, destination, cities);
+  const candidates = cities
+    .filter((town) => isReachable(town, road))
+    .map((town) => {
+      const { progress, offsetKm } = getRoadPosition(town, road);
+      const lineOffsetKm = Math.min(
+        getRoadPosition(town, [origin, destination]).offsetKm,
+        MAX_STRAIGHT_LINE_OFFSET_KM,
+      );
+      const penalty =
+        offsetKm * ESTIMATED_ROAD_PENALTY_PER_KM + lineOffsetKm * STRAIGHT_LINE_PENALTY_PER_KM;
+      return { town, progress, score: getLogPopulation(town) - penalty };
+    });
+  return selectStops(candidates, origin, destination);
 }
 
 /** Returns up to 8 cities that the road from `fromId` to `toId` likely passes, in road order. */
 export function suggestStops(fromId: string, toId: string): Town[] {
-  const origin = getTown(fromId);
-  const destination = getTown(toId);
-  const cities = listCitiesBetween(origin, destination);
-  const road = estimateRoad(origin, destination, cities);
-  const candidates = cities
-    .filter((town) => road.some(({ country }) => country === town.country))
-    .map((town) => {
-      const { progress, offsetKm } = getRoadPosition(town, road);
-      return { town, progress, score: getLogPopulation(town) - offsetKm / OFFSET_KM_PER_POINT };
-    })
-    .filter(({ score }) => score >= MIN_SCORE);
-  return selectStops(candidates, origin, destination)
-    .sort((a, b) => a.progress - b.progress)
-    .map(({ town }) => town);
+  const origin = getTown(getCityId(fromId));
+  const destination = getTown(getCityId(toId));
+  const road = findMainRoadPath(
+    origin,
+    destination,
+    getDistanceKm(origin, destination) * MAX_MAIN_ROAD_DETOUR_RATIO,
+  );
+  return road ? listMainRoadStops(origin, destination, road) : estimateStops(origin, destination);
 }
