@@ -1,10 +1,22 @@
 import type { StandInStore, StoreKey } from './store';
 
+const PROVIDER_BEHAVIORS = [
+  'succeed',
+  'fail',
+  'stay_pending',
+  'time_out_after_delivery',
+  'call_back_twice',
+  'never_call_back',
+  'wrong_amount',
+  'reverse',
+] as const;
+
 /** The ways each stand-in can answer, which the dev panel lists. The first is the default. */
 export const BEHAVIORS = {
   smsSender: ['succeed', 'fail'],
-  paymentGateway: ['succeed', 'fail'],
-  rechargeProvider: ['succeed', 'fail'],
+  googleSignIn: ['succeed', 'dismiss', 'fail'],
+  paymentGateway: [...PROVIDER_BEHAVIORS, 'checkout'],
+  rechargeProvider: PROVIDER_BEHAVIORS,
 } as const;
 
 export type StandInName = keyof typeof BEHAVIORS;

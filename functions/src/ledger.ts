@@ -1,6 +1,10 @@
 import { Refusal } from '@ayari/domain/errors';
 import type { Currency } from '@ayari/domain/money/currencies';
-import { getAvailableAmount, getBalanceId } from '@ayari/domain/wallet/balances';
+import {
+  createEmptyBalance,
+  getAvailableAmount,
+  getBalanceId,
+} from '@ayari/domain/wallet/balances';
 import type { Balance, WalletTx } from '@ayari/domain/wallet/documents';
 import type { Transaction } from './core/transaction';
 
@@ -13,9 +17,8 @@ export async function getBalance(
   uid: string,
   currency: Currency,
 ): Promise<Balance> {
-  const id = getBalanceId(uid, currency);
-  const balance = await tx.find('balances', id);
-  return balance ?? { id, user_id: uid, currency, amount: 0, clearing_amount: 0, updated_at: 0 };
+  const balance = await tx.find('balances', getBalanceId(uid, currency));
+  return balance ?? createEmptyBalance(uid, currency);
 }
 
 /** Refuses with `insufficient_funds` and the shortfall unless `amount` can be spent now. */
