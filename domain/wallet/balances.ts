@@ -19,3 +19,16 @@ export function createEmptyBalance(userId: string, currency: Currency): Balance 
 export function getAvailableAmount(balance: Pick<Balance, 'amount' | 'clearing_amount'>): number {
   return balance.amount - balance.clearing_amount;
 }
+
+/** The home currency's balance, even if it was never used, followed by the other stored ones. */
+export function orderBalances(
+  stored: Balance[],
+  userId: string,
+  homeCurrency: Currency,
+): [Balance, ...Balance[]] {
+  const home = stored.find(({ currency }) => currency === homeCurrency);
+  return [
+    home ?? createEmptyBalance(userId, homeCurrency),
+    ...stored.filter((balance) => balance !== home),
+  ];
+}

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
-import type { AnyOperation, OperationCollection } from './documents';
+import type { AnyOperation, OperationCollection, WalletTx } from './documents';
 
 export const OPERATION_COLLECTIONS = {
   topup: 'topUps',
@@ -10,6 +10,12 @@ export const OPERATION_COLLECTIONS = {
 } as const satisfies Record<AnyOperation['kind'], OperationCollection>;
 
 export const OPERATION_COLLECTION_NAMES = [...new Set(Object.values(OPERATION_COLLECTIONS))];
+
+/** Locates the operation behind `row`. Returns `null` if no provider took part. */
+export function findOperationKey({ subject: { kind }, ref_id }: WalletTx) {
+  if (kind === 'booking' || kind === 'rental' || kind === 'forfeit') return null;
+  return { collection: OPERATION_COLLECTIONS[kind], id: ref_id };
+}
 
 /** An operation older than this is never submitted to its provider. */
 export const SUBMISSION_WINDOW_MS = MINUTE_MS;

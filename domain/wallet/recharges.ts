@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
-import { currencySchema } from '../money/currencies';
+import { Refusal } from '../errors';
+import { currencySchema, type Currency } from '../money/currencies';
 import { listAmountPresets } from '../money/roundAmounts';
 import { normalizeDigits } from '../text/normalizeDigits';
-import { RECHARGE_KINDS, type Recharge } from './documents';
+import { RECHARGE_KINDS, type Recharge, type RechargeKind } from './documents';
 
 /** A network or a utility. Amounts are in minor units. */
 export const productSchema = z.object({
@@ -22,18 +23,30 @@ export type Product = z.output<typeof productSchema>;
 const AIRTIME_PRESET_DIVISOR = 10;
 const RECENT_TARGET_COUNT = 3;
 
-export function isAmountOffered({ amounts }: Product, amount: number): boolean {
-  return amounts.type === 'fixed'
-    ? amounts.values.includes(amount)
-    : amount >= amounts.min && amount <= amounts.max;
+/** Returns `null` if the product is sold for `amount`. */
+export function findAmountRefusal({ amounts, currency }: Product, amount: number): Refusal | null {
+  if (amounts.type === 'fixed') {
+    return amounts.values.includes(amount) ? null : new Refusal('recharge_amount_not_offered');
+  }
+  if (amount >= amounts.min && amount <= amounts.max) return null;
+  return new Refusal('recharge_amount_out_of_range', {
+    min_amount: amounts.min,
+    max_amount: amounts.max,
+    currency,
+  });
 }
 
-export function listProductPresets(product: Product): number[] {
-  if (product.amounts.type === 'fixed') return product.amounts.values;
-  const divisor = product.kind === 'airtime' ? AIRTIME_PRESET_DIVISOR : 1;
-  return listAmountPresets(product.currency)
+/** `product` is `undefined` until the user has chosen one. */
+export function listRechargePresets(
+  kind: RechargeKind,
+  currency: Currency,
+  product: Product | undefined,
+): number[] {
+  if (product?.amounts.type === 'fixed') return product.amounts.values;
+  const divisor = kind === 'airtime' ? AIRTIME_PRESET_DIVISOR : 1;
+  return listAmountPresets(currency)
     .map((amount) => amount / divisor)
-    .filter((amount) => isAmountOffered(product, amount));
+    .filter((amount) => !product || findAmountRefusal(product, amount) === null);
 }
 
 /** Checks the length only: a meter's check digit is unreliable, so the provider's look-up decides. */

@@ -3,7 +3,7 @@ import { getPhoneCountry } from '@ayari/domain/phones/formatPhone';
 import { parsePhone } from '@ayari/domain/phones/parsePhone';
 import type { CountryCode } from '@ayari/domain/places/countries';
 import type { Recharge } from '@ayari/domain/wallet/documents';
-import { isAmountOffered, parseMeterNumber, type Product } from '@ayari/domain/wallet/recharges';
+import { findAmountRefusal, parseMeterNumber } from '@ayari/domain/wallet/recharges';
 import type { Handler } from '../core/handler';
 import { requirePort, type Server } from '../core/server';
 import { debitWallet } from '../ledger';
@@ -12,17 +12,6 @@ import { buildOperation, startOperation } from './operations';
 import { fetchProduct } from './products';
 
 type Recipient = Pick<Recharge, 'target' | 'customer_name'>;
-
-function requireOfferedAmount(product: Product, amount: number): void {
-  if (isAmountOffered(product, amount)) return;
-  const { amounts, currency } = product;
-  if (amounts.type === 'fixed') throw new Refusal('recharge_amount_not_offered');
-  throw new Refusal('recharge_amount_out_of_range', {
-    min_amount: amounts.min,
-    max_amount: amounts.max,
-    currency,
-  });
-}
 
 function resolvePhone(text: string, country: CountryCode): Recipient {
   const phone = parsePhone(text, country);
@@ -51,7 +40,8 @@ export const recharge: Handler<'recharge'> = {
     const provider = requirePort(server, 'rechargeProvider');
     const product = await fetchProduct(server, country, kind, input.provider_code);
     if (currency !== product.currency) throw new Refusal('unknown_product');
-    requireOfferedAmount(product, amount);
+    const amountRefusal = findAmountRefusal(product, amount);
+    if (amountRefusal) throw amountRefusal;
     const { target, customer_name } =
       kind === 'airtime'
         ? resolvePhone(input.target, country)

@@ -1,0 +1,20 @@
+import type { ComponentProps } from 'react';
+import { Text } from '../common/Text';
+
+/** The longest text that fits on one line of a 320 px screen in the `display` variant. */
+const MAX_DISPLAY_LENGTH = 10;
+
+type LargeAmountProps = Omit<ComponentProps<typeof Text>, 'children'> & { children: string };
+
+export function LargeAmount({ children, ...props }: LargeAmountProps) {
+  return (
+    <Text
+      variant={children.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      {...props}
+    >
+      {children}
+    </Text>
+  );
+}
