@@ -1,3 +1,6 @@
-import type { NoticeDefinition } from '../notices/definition';
+import { DRIVER_NOTICES } from './driverNotices';
+import { PASSENGER_NOTICES } from './passengerNotices';
 
-export const RIDE_NOTICES = {} satisfies Record<string, NoticeDefinition>;
+export const RIDE_NOTICES = { ...DRIVER_NOTICES, ...PASSENGER_NOTICES };
+
+export type RideNoticeKind = keyof typeof RIDE_NOTICES;
