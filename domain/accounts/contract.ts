@@ -2,10 +2,11 @@ import { z } from 'zod/v3';
 import { defineCallable } from '../callables';
 import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
+import { CURRENCIES, currencySchema } from '../money/currencies';
 import { phoneSchema } from '../phones/parsePhone';
 import { photoUrlSchema } from '../photos/photoUrl';
 import { countryCodeSchema } from '../places/countries';
-import { createLineSchema } from '../schemas';
+import { amountSchema, createLineSchema } from '../schemas';
 import { townIdSchema } from '../towns/towns';
 import { GENDERS } from './documents';
 import type { GenderRefusalCode } from './genderChange';
@@ -16,6 +17,9 @@ const codeFields = {
   phone: phoneSchema,
   code: z.string().length(LIMITS.signInCodeDigits).regex(/^\d+$/),
 };
+
+/** A balance too small to withdraw, which the user has seen and agreed to give up. */
+const forfeitSchema = z.object({ amount: amountSchema, currency: currencySchema }).strict();
 
 export const accountContract = {
   sendSignInCode: defineCallable('public', { phone: phoneSchema, language: languageSchema }, {}),
@@ -36,6 +40,11 @@ export const accountContract = {
   ),
   setLanguage: defineCallable('command', { language: languageSchema }, {}),
   setSmsNotices: defineCallable('command', { sms_notices: z.boolean() }, {}),
+  deleteAccount: defineCallable(
+    'account',
+    { forfeits: z.array(forfeitSchema).max(CURRENCIES.length) },
+    {},
+  ),
 };
 
 export type AccountRefusalCode =
@@ -49,4 +58,10 @@ export type AccountRefusalCode =
   | 'code_expired'
   | 'code_locked'
   | 'phone_taken'
-  | 'phone_suspended';
+  | 'phone_suspended'
+  | 'rides_remain'
+  | 'rentals_remain'
+  | 'payment_remains'
+  | 'balance_remains'
+  | 'small_balance_remains'
+  | 'debt_remains';

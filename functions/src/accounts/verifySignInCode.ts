@@ -1,15 +1,9 @@
 import { Refusal } from '@ayari/domain/errors';
 import type { Handler } from '../core/handler';
 import { runTransaction, type Transaction } from '../core/transaction';
-import { findLinkedUid, linkPhone } from './phoneLinks';
+import { findLinkedUid } from './phoneLinks';
 import { consumeCode } from './signInCodes';
-
-function createSignUp(tx: Transaction, phone: string): string {
-  const uid = tx.createId('users');
-  linkPhone(tx, uid, phone);
-  tx.set('signUps', { id: uid, verified_phone: phone });
-  return uid;
-}
+import { createSignUp } from './signUps';
 
 async function resolveUid(tx: Transaction, phone: string): Promise<string> {
   const uid = await findLinkedUid(tx, phone);

@@ -25,7 +25,6 @@ export const profile = {
     undisclosed: 'Prefer not to say',
   },
   hero: {
-    rating: 'Rating',
     completed: 'Trips completed',
     cancelled: 'Trips cancelled',
     memberSince: 'Member since {{month}}',
@@ -50,6 +49,7 @@ export const profile = {
     Credits: 'Data credits',
     smsNotices: 'SMS notices',
     smsNoticesHint: 'Urgent trip news, even with no data',
+    smsNeedsPhone: 'Verify your phone to get them',
     version: 'Ayari {{version}}',
   },
   public: {
@@ -74,6 +74,7 @@ export const profile = {
     stars: 'Your rating',
     chooseStars: 'Choose from 1 to 5 stars.',
     levels: {
+      none: 'Tap a star',
       bad: 'Bad',
       poor: 'Disappointing',
       fair: 'Okay',

@@ -29,7 +29,6 @@ export const profile: Translation<typeof english> = {
     undisclosed: 'Je préfère ne pas le dire',
   },
   hero: {
-    rating: 'Note',
     completed: 'Trajets effectués',
     cancelled: 'Trajets annulés',
     memberSince: 'Membre depuis {{month}}',
@@ -54,6 +53,7 @@ export const profile: Translation<typeof english> = {
     Credits: 'Sources des données',
     smsNotices: 'Avis par SMS',
     smsNoticesHint: 'L’essentiel de vos trajets, même sans internet',
+    smsNeedsPhone: 'Vérifiez votre numéro pour les recevoir',
     version: 'Ayari {{version}}',
   },
   public: {
@@ -78,6 +78,7 @@ export const profile: Translation<typeof english> = {
     stars: 'Votre note',
     chooseStars: 'Choisissez de 1 à 5 étoiles.',
     levels: {
+      none: 'Touchez une étoile',
       bad: 'Mauvais',
       poor: 'Décevant',
       fair: 'Correct',

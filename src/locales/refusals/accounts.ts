@@ -47,6 +47,36 @@ export const accountRefusals: RefusalTexts<AccountRefusalCode> = {
     fr: 'Ce numéro appartenait à un compte suspendu et ne peut pas en ouvrir un autre. Contactez l’assistance depuis l’Aide.',
     sw: 'Namba hii ilikuwa ya akaunti iliyosimamishwa na haiwezi kufungua nyingine. Wasiliana nasi kupitia Msaada.',
   },
+  rides_remain: {
+    en: 'You still have a ride or booking that isn’t finished or paid out. Finish or cancel it first.',
+    fr: 'Un trajet ou une réservation n’est pas encore terminé ou réglé. Terminez-le ou annulez-le d’abord.',
+    sw: 'Bado una safari au nafasi ambayo haijakamilika au kulipwa. Imalize au uighairi kwanza.',
+  },
+  rentals_remain: {
+    en: 'You still have a car rental or request. Finish or cancel it first.',
+    fr: 'Il vous reste une location ou une demande. Terminez-la ou annulez-la d’abord.',
+    sw: 'Bado una ukodishaji wa gari au ombi. Umalize au ughairi kwanza.',
+  },
+  payment_remains: {
+    en: 'A payment is still pending. Wait for its result first.',
+    fr: 'Un paiement est encore en attente. Attendez d’abord son résultat.',
+    sw: 'Kuna malipo yanayosubiri. Subiri matokeo yake kwanza.',
+  },
+  balance_remains: {
+    en: 'Your wallet still holds {{amount}}. It has to be withdrawn or spent first.',
+    fr: 'Votre portefeuille contient encore {{amount}}. Il faut d’abord les retirer ou les dépenser.',
+    sw: 'Pochi yako bado ina {{amount}}. Lazima zitolewe au zitumike kwanza.',
+  },
+  small_balance_remains: {
+    en: 'Your wallet holds {{amount}}, which is too little to withdraw.',
+    fr: 'Votre portefeuille contient {{amount}}, trop peu pour un retrait.',
+    sw: 'Pochi yako ina {{amount}}, kiasi kidogo mno kutolewa.',
+  },
+  debt_remains: {
+    en: 'Your wallet owes {{amount}}. That has to be paid first.',
+    fr: 'Votre portefeuille doit {{amount}}. Il faut d’abord régler cette somme.',
+    sw: 'Pochi yako inadaiwa {{amount}}. Lazima deni hilo lilipwe kwanza.',
+  },
   gender_locked: {
     en: 'You can’t change this while you have a women-only ride or booking.',
     fr: 'Impossible de le modifier tant que vous avez un trajet ou une réservation entre femmes.',

@@ -29,7 +29,6 @@ export const profile: Translation<typeof english> = {
     undisclosed: 'Sipendi kusema',
   },
   hero: {
-    rating: 'Tathmini',
     completed: 'Safari zilizokamilika',
     cancelled: 'Safari zilizoghairiwa',
     memberSince: 'Mwanachama tangu {{month}}',
@@ -54,6 +53,7 @@ export const profile: Translation<typeof english> = {
     Credits: 'Vyanzo vya data',
     smsNotices: 'Taarifa kwa SMS',
     smsNoticesHint: 'Habari za dharura za safari, hata bila data',
+    smsNeedsPhone: 'Thibitisha namba yako ili uzipate',
     version: 'Ayari {{version}}',
   },
   public: {
@@ -78,6 +78,7 @@ export const profile: Translation<typeof english> = {
     stars: 'Tathmini yako',
     chooseStars: 'Chagua nyota 1 hadi 5.',
     levels: {
+      none: 'Gusa nyota',
       bad: 'Mbaya',
       poor: 'Hairidhishi',
       fair: 'Wastani',

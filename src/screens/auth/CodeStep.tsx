@@ -37,7 +37,7 @@ export function CodeStep({
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const seconds = Math.ceil((delivery.resendAtMs - useNow(SECOND_MS)) / SECOND_MS);
-  const digits = LIMITS.signInCodeDigits;
+  const length = LIMITS.signInCodeDigits;
   const { failure, isRunning } = verification;
   const isCodeRefused = failure?.code.startsWith('code_') ?? false;
 
@@ -51,7 +51,7 @@ export function CodeStep({
   async function submitCode(text: string) {
     // Resubmitting a refused code would only use up another attempt.
     if (isRunning || (isCodeRefused && text === code)) return;
-    if (text.length < digits) setIsIncomplete(true);
+    if (text.length < length) setIsIncomplete(true);
     else await verification.run({ phone: delivery.phone, code: text });
   }
 
@@ -62,7 +62,7 @@ export function CodeStep({
   }
 
   function getCodeError(): string | undefined {
-    if (isIncomplete) return t('code.incomplete', { digits });
+    if (isIncomplete) return t('code.incomplete', { digits: String(length) });
     return failure && isCodeRefused ? getFailureText(failure) : undefined;
   }
 
@@ -84,7 +84,10 @@ export function CodeStep({
       <StepHeading
         icon="message-lock"
         title={t('code.heading')}
-        message={t('code.sentTo', { digits, phone: formatInlinePhone(delivery.phone) })}
+        message={t('code.sentTo', {
+          digits: String(length),
+          phone: formatInlinePhone(delivery.phone),
+        })}
       />
       <CodeInput
         autoFocus
@@ -92,7 +95,7 @@ export function CodeStep({
         label={t('code.label')}
         hint={t('code.hint')}
         error={getCodeError()}
-        length={digits}
+        length={length}
         value={code}
         onChangeText={editCode}
         onComplete={submitCode}
@@ -102,7 +105,7 @@ export function CodeStep({
         <Button
           compact
           variant="text"
-          label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
+          label={seconds > 0 ? t('code.resendIn', { seconds: String(seconds) }) : t('code.resend')}
           disabled={seconds > 0 || isRunning}
           loading={request.isRunning}
           onPress={resendCode}

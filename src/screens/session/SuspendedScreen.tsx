@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { LoadingState } from '../../components/common/LoadingState';
+import { MenuGroup } from '../../components/common/MenuGroup';
+import { MenuRow } from '../../components/common/MenuRow';
+import { Screen } from '../../components/common/Screen';
+import { StatusCard } from '../../components/common/StatusCard';
+import { Text } from '../../components/common/Text';
+import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useToast } from '../../hooks/useToast';
+import { signOutUser } from '../../services/auth';
+import { getSetup } from '../../services/setup';
+import type { ScreenProps } from '../../types/navigation';
+
+/** Ends the session of a deleted account, on each phone where it is open. */
+function DeletedAccountScreen() {
+  useEffect(() => void signOutUser(), []);
+  return (
+    <Screen header="none">
+      <LoadingState />
+    </Screen>
+  );
+}
+
+export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
+  const { t } = useTranslation('auth');
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const showToast = useToast();
+  const email = getSetup().config.supportEmail;
+  const reference = t('suspended.reference', { id: user.id });
+
+  function composeEmail() {
+    Linking.openURL(`mailto:${email}?subject=${encodeURIComponent(reference)}`).catch(() =>
+      showToast({ tone: 'warning', message: t('suspended.noMailApp', { email }) }),
+    );
+  }
+
+  if (user.deleted_at) return <DeletedAccountScreen />;
+
+  return (
+    <Screen header="none">
+      <StatusCard
+        icon="account-lock-outline"
+        tone="warning"
+        title={t('suspended.title')}
+        message={t('suspended.message')}
+      />
+      <Card variant="quiet" gap="xs">
+        <Text role="heading" aria-level={2} variant="overline" tone="muted">
+          {t('suspended.reason')}
+        </Text>
+        <Text>{user.suspension_reason || t('suspended.noReason')}</Text>
+      </Card>
+      <MenuGroup>
+        <MenuRow
+          icon="email-outline"
+          label={t('suspended.contact')}
+          description={email}
+          onPress={composeEmail}
+        />
+        <MenuRow
+          icon="wallet-outline"
+          label={t('suspended.wallet')}
+          onPress={() => navigation.navigate('WalletHistory')}
+        />
+        <MenuRow
+          icon="trash-can-outline"
+          tone="danger"
+          label={t('deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </MenuGroup>
+      <Button variant="secondary" icon="logout" label={t('signOut.action')} onPress={signOut} />
+      <Text selectable variant="caption" tone="muted" align="center">
+        {reference}
+      </Text>
+    </Screen>
+  );
+}
