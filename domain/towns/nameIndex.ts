@@ -1,4 +1,5 @@
 import type { CountryCode } from '../places/countries';
+import { foldText } from '../text/foldText';
 import generatedIndex from './nameIndex.generated.json';
 import { INTEGER_RADIX } from './towns';
 
@@ -23,6 +24,22 @@ const COUNTRY_CODE_LENGTH = 2;
 export const TOWN_COUNT = generatedIndex.townCountries.length / COUNTRY_CODE_LENGTH;
 
 const entriesByInitial = new Map<string, NameEntry[]>();
+
+const ABBREVIATIONS = new Map([
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+  ['pt', 'port'],
+  ['st', 'saint'],
+]);
+
+/** Folds a name or a query into words, which joined together form a key. */
+export function splitNameWords(text: string): string[] {
+  const words = foldText(text).split(' ');
+  // The last word may be unfinished: "st" alone is the start of Stellenbosch.
+  return words.map((word, index) =>
+    index < words.length - 1 ? (ABBREVIATIONS.get(word) ?? word) : word,
+  );
+}
 
 function parseEntries(table: string): NameEntry[] {
   let key = '';

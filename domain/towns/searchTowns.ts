@@ -2,7 +2,7 @@ import { LANGUAGES } from '../languages';
 import { getCountryName, type CountryCode } from '../places/countries';
 import { foldText } from '../text/foldText';
 import { matchNames, type NameMatch } from './matchNames';
-import { isTownInCountry, MIN_SECONDARY_KEY_LENGTH, TOWN_COUNT } from './nameIndex';
+import { isTownInCountry, MIN_SECONDARY_KEY_LENGTH, splitNameWords, TOWN_COUNT } from './nameIndex';
 import { getTownAtIndex, type Town } from './towns';
 
 interface Candidate {
@@ -27,21 +27,6 @@ const PREFIX_PENALTY = 4;
 const EDIT_PENALTY = 7;
 const KNOWN_QUALIFIER_PENALTY = 1;
 const UNKNOWN_QUALIFIER_PENALTY = 14;
-
-const ABBREVIATIONS = new Map([
-  ['ft', 'fort'],
-  ['mt', 'mount'],
-  ['pt', 'port'],
-  ['st', 'saint'],
-]);
-
-function splitWords(text: string): string[] {
-  const words = foldText(text.trim().slice(0, MAX_TOWN_QUERY_LENGTH)).split(' ');
-  // The last word may be unfinished: "st" alone is the start of Stellenbosch.
-  return words.map((word, index) =>
-    index < words.length - 1 ? (ABBREVIATIONS.get(word) ?? word) : word,
-  );
-}
 
 function getMaxEditCount(query: string): number {
   if (query.length >= 8) return 2;
@@ -118,7 +103,7 @@ function findQualifiedCandidates(
 
 /** Returns the towns that `text` most likely means, best first. */
 export function searchTowns(text: string, homeCountry?: CountryCode): Town[] {
-  const words = splitWords(text);
+  const words = splitNameWords(text.trim().slice(0, MAX_TOWN_QUERY_LENGTH));
   const query = words.join('');
   const candidates = [
     ...findCandidates(query, getMaxEditCount(query), homeCountry),

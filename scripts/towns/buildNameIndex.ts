@@ -3,6 +3,7 @@ import {
   MIN_SECONDARY_KEY_LENGTH,
   PRIMARY_SEPARATOR,
   SECONDARY_SEPARATOR,
+  splitNameWords,
   type NameEntry,
 } from '@ayari/domain/towns/nameIndex';
 import { INTEGER_RADIX } from '@ayari/domain/towns/towns';
@@ -17,7 +18,7 @@ const GENERIC_WORDS = new Set(['city', 'town', 'village', 'ville']);
 const MAX_SHARED_LENGTH = 9;
 
 function toKey(name: string): string {
-  return foldText(name).replaceAll(' ', '');
+  return splitNameWords(name).join('');
 }
 
 function listSecondaryKeys(town: SourceTown): string[] {

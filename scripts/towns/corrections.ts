@@ -32,13 +32,18 @@ export const DISPLAY_NAMES: Record<string, string> = {
   'MA Sale': 'Salé',
   'NG Ebute Ikorodu': 'Ikorodu',
   'NG Shagamu': 'Sagamu',
+  'RW Butare': 'Huye',
+  'RW Cyangugu': 'Rusizi',
+  'RW Gisenyi': 'Rubavu',
   'SN Mbake': 'Mbacké',
   'SO Hargeysa': 'Hargeisa',
   'TZ Geiro': 'Gairo',
   'TZ Makumbako': 'Makambako',
+  'ZA Grahamstown': 'Makhanda',
   'ZA Mooirivier': 'Mooi River',
   'ZA Nelspruit': 'Mbombela',
   'ZA Port Elizabeth': 'Gqeberha',
+  'ZA Queenstown': 'Komani',
 };
 
 /** Nicknames and abbreviations. Search ranks these like a town's own name. */
@@ -85,14 +90,45 @@ export const NICKNAMES: Record<string, string[]> = {
   'ZW Harare': ['Hre'],
 };
 
+/** Well-known districts that GeoNames does not list as towns. Searching one finds its city. */
+export const DISTRICTS: Record<string, string[]> = {
+  'CI Abidjan': ['Adjamé', 'Cocody', 'Koumassi', 'Treichville', 'Yopougon'],
+  'EG Cairo': ['Heliopolis', 'Maadi', 'Zamalek'],
+  'GH Accra': ['Achimota', 'East Legon', 'Kaneshie', 'Osu'],
+  'KE Nairobi': ['Eastleigh', 'Embakasi', 'Karen', 'Kasarani', 'Kilimani', 'Westlands'],
+  'KE Ukunda': ['Diani'],
+  'NG Abuja': ['Garki', 'Gwarinpa', 'Kubwa', 'Lugbe', 'Maitama', 'Wuse'],
+  'NG Lagos': ['Ajah', 'Ikoyi', 'Ojota', 'Oshodi', 'Victoria Island', 'Yaba'],
+  'TZ Dar es Salaam': ['Kariakoo', 'Kinondoni', 'Temeke', 'Ubungo'],
+  'ZA Cape Town': ['Gugulethu', 'Khayelitsha', 'Mitchells Plain'],
+  'ZA Durban': ['KwaMashu', 'Umhlanga', 'Umlazi'],
+  'ZA Johannesburg': ['Braamfontein', 'Fourways', 'Sandton'],
+};
+
+/** Sizeable towns that the thinning of Ivorian villages would otherwise remove. */
+export const RETAINED_IVORIAN_TOWNS = [
+  'Assinie',
+  'Bonon',
+  'Gonaté',
+  'Grand-Béréby',
+  'Hiré',
+  'Méagui',
+  'Noé',
+];
+
 /** Rough populations, where the GeoNames figure is absent or belongs to a whole district. */
 export const POPULATIONS: Record<string, number> = {
+  'CI Soubre': 130_000,
   'DZ Boumerdas': 40_000,
   'GH Nkawkaw': 60_000,
   'GN Camayenne': 20_000,
   'KE Gilgil': 60_000,
   'KE Kakamega': 110_000,
+  'KE Kitengela': 150_000,
+  'NG Gboko': 200_000,
   'NG Ile-Ife': 500_000,
+  'NG Ogbomoso': 500_000,
+  'NG Ota': 160_000,
   'SN Mbour': 230_000,
   'SN Rufisque': 220_000,
 };

@@ -88,7 +88,6 @@ const OTHER_ROADS = [
   'NG Onitsha, Ihiala, Owerri, Elele, Port Harcourt',
   'NG Owerri, Aba, Ikot Ekpene, Uyo, Calabar',
   'NG Owo, Okene',
-  'NG Makurdi, Otukpo, Nsukka, Enugu',
   'NG Ilorin, Jebba, Mokwa, Bida, Lapai, Suleja',
   'NG Sagamu, Ijebu Ode, Ore, Benin City',
   'SN Rufisque, Thiès, Tivaouane, Mékhé, Kébémer, Louga, Saint-Louis',

@@ -2,6 +2,7 @@ import { getDistanceKm } from '@ayari/domain/towns/geography';
 import {
   CITY_RADII_KM,
   DISPLAY_NAMES,
+  DISTRICTS,
   EXCLUDED_TOWNS,
   INDEPENDENT_TOWNS,
   NICKNAMES,
@@ -40,6 +41,7 @@ function simplifySpelling(text: string, country: string): string {
 export function applyCorrections(towns: SourceTown[]): SourceTown[] {
   const names = resolveKeys(towns, DISPLAY_NAMES);
   const nicknames = resolveKeys(towns, NICKNAMES);
+  const districts = resolveKeys(towns, DISTRICTS);
   const populations = resolveKeys(towns, POPULATIONS);
   const excludedIds = new Set(EXCLUDED_TOWNS.map((key) => getTownByKey(towns, key).id));
   return towns
@@ -48,6 +50,7 @@ export function applyCorrections(towns: SourceTown[]): SourceTown[] {
       ...town,
       name: names.get(town.id) ?? simplifySpelling(town.name, town.country),
       region: simplifySpelling(town.region, town.country),
+      alternateNames: [...town.alternateNames, ...(districts.get(town.id) ?? [])],
       nicknames: nicknames.get(town.id) ?? [],
       population: populations.get(town.id) ?? town.population,
     }))
