@@ -1,3 +1,6 @@
+import { WalletActions } from '../../components/wallet/WalletActions';
+import { WalletOverview } from '../../components/wallet/WalletOverview';
+
 export function WalletScreen() {
-  return null;
+  return <WalletOverview header="large" actions={<WalletActions />} />;
 }

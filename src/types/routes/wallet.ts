@@ -6,4 +6,5 @@ export type WalletParams = {
   Withdraw: undefined;
   Receipt: { walletTxId: string };
   WalletHistory: undefined;
+  Tokens: undefined;
 };

@@ -1,0 +1,6 @@
+import { WalletOverview } from '../../components/wallet/WalletOverview';
+
+/** The wallet without its actions, which a suspended user can read. */
+export function WalletHistoryScreen() {
+  return <WalletOverview />;
+}
