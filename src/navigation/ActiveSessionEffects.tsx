@@ -1,7 +1,9 @@
+import { useWallet } from '../hooks/wallet/useWallet';
 import { useLanguageSync } from '../hooks/accounts/useLanguageSync';
 
 /** Background work that runs while an active user is signed in, whichever screen is open. */
 export function ActiveSessionEffects() {
   useLanguageSync();
+  useWallet();
   return null;
 }
