@@ -83,11 +83,3 @@ export function isCountryCode(value: unknown): value is CountryCode {
 export function getCountryName(country: CountryCode, language: Language): string {
   return COUNTRY_NAMES[country][language];
 }
-
-/** The distance from "A" to the regional indicator symbol for A, U+1F1E6. */
-const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 0x41;
-
-export function getCountryFlag(country: CountryCode): string {
-  const codePoints = [...country].map((letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET);
-  return String.fromCodePoint(...codePoints);
-}

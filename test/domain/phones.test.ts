@@ -2,7 +2,7 @@ import { getExampleNumber } from 'libphonenumber-js/mobile';
 import exampleNumbers from 'libphonenumber-js/mobile/examples';
 import { describe, expect, it } from 'vitest';
 import { formatPhone, getCallingCode, getPhoneCountry } from '@ayari/domain/phones/formatPhone';
-import { parsePhone, phoneSchema } from '@ayari/domain/phones/parsePhone';
+import { parsePhone, phoneSchema, splitInternationalPhone } from '@ayari/domain/phones/parsePhone';
 import { COUNTRY_CODES } from '@ayari/domain/places/countries';
 
 describe('parsePhone', () => {
@@ -41,6 +41,19 @@ describe('parsePhone', () => {
     ['+210 555 014 200', 'SN', 'phone_unknown_country'],
   ] as const)('rejects %j in %s with %s', (text, country, code) => {
     expect(parsePhone(text, country)).toEqual({ ok: false, code });
+  });
+});
+
+describe('splitInternationalPhone', () => {
+  it.each(COUNTRY_CODES)('splits a number of %s into parts that parse back to it', (country) => {
+    const e164 = getExampleNumber(country, exampleNumbers)?.number ?? '';
+    const parts = splitInternationalPhone(e164);
+    expect(parts?.country).toBe(country);
+    expect(parsePhone(parts?.nationalText ?? '', country)).toEqual({ ok: true, value: e164 });
+  });
+
+  it.each(['0803 555 0142', '+234 803'])('returns null for %j', (text) => {
+    expect(splitInternationalPhone(text)).toBeNull();
   });
 });
 

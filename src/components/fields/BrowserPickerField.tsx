@@ -30,7 +30,7 @@ export function BrowserPickerField(props: PickerFieldProps) {
   const isFocused = draft !== null;
 
   function handleChange(text: string) {
-    if (isFocused) setDraft(text);
+    setDraft((currentDraft) => (currentDraft === null ? null : text));
     if (COMPLETE_VALUE.test(text)) onChange(text);
     else if (text === '') props.onClear?.();
   }

@@ -1,5 +1,5 @@
 import { getCallingCode } from '@ayari/domain/phones/formatPhone';
-import { getCountryFlag, getCountryName, type CountryCode } from '@ayari/domain/places/countries';
+import { getCountryName, type CountryCode } from '@ayari/domain/places/countries';
 import { searchCountries } from '@ayari/domain/places/searchCountries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,6 @@ function CountryRow({ country, isSelected, onPress }: CountryRowProps) {
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <Text variant="heading">{getCountryFlag(country)}</Text>
       <Text variant={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
         {name}
       </Text>

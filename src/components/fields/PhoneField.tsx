@@ -1,6 +1,6 @@
 import { getCallingCode } from '@ayari/domain/phones/formatPhone';
 import { splitInternationalPhone } from '@ayari/domain/phones/parsePhone';
-import { getCountryFlag, getCountryName, type CountryCode } from '@ayari/domain/places/countries';
+import { getCountryName, type CountryCode } from '@ayari/domain/places/countries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -42,8 +42,8 @@ export function PhoneField({ onChange, country, onCountryChange, ...props }: Pho
       onPress={() => setIsPickerVisible(true)}
       style={styles.prefixCell}
     >
-      <Text variant="section" allowFontScaling={false}>
-        {getCountryFlag(country)}
+      <Text tone="secondary" maxFontSizeMultiplier={PREFIX_MAX_FONT_SCALE}>
+        {country}
       </Text>
       <Text variant="subtitle" maxFontSizeMultiplier={PREFIX_MAX_FONT_SCALE}>
         {callingCode}

@@ -6,13 +6,13 @@ import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import type { PickerFieldProps } from './pickerTypes';
 
-export function PickerValue({ mode, icon, displayValue, placeholder }: PickerFieldProps) {
+export function PickerValue({ icon, displayValue, placeholder }: PickerFieldProps) {
   const { t } = useTranslation('fields');
   return (
     <Row gap="sm" style={styles.row}>
       <Icon name={icon} tone="accent" />
       <Text variant="input" tone={displayValue ? 'primary' : 'muted'}>
-        {displayValue || placeholder || t(`picker.${mode}`)}
+        {displayValue || placeholder || t('picker.choose')}
       </Text>
     </Row>
   );

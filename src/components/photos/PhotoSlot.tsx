@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     width: 128,
     height: 128,
     borderRadius: radii.pill,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.accent,
   },
   centered: { alignSelf: 'center' },

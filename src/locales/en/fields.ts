@@ -9,8 +9,7 @@ export const fields = {
     changeCountry: '{{country}}, {{callingCode}}. Change country',
   },
   picker: {
-    date: 'Choose a date',
-    time: 'Choose a time',
+    choose: 'Choose',
     clear: 'Clear {{label}}',
   },
   validation: {

@@ -12,8 +12,7 @@ export const fields: Translation<typeof english> = {
     changeCountry: '{{country}}, {{callingCode}}. Changer de pays',
   },
   picker: {
-    date: 'Choisir une date',
-    time: 'Choisir une heure',
+    choose: 'Choisir',
     clear: 'Effacer : {{label}}',
   },
   validation: {

@@ -12,8 +12,7 @@ export const fields: Translation<typeof english> = {
     changeCountry: '{{country}}, {{callingCode}}. Badilisha nchi',
   },
   picker: {
-    date: 'Chagua tarehe',
-    time: 'Chagua saa',
+    choose: 'Chagua',
     clear: 'Futa {{label}}',
   },
   validation: {
