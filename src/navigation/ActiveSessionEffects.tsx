@@ -1,3 +1,4 @@
+import { useOutboxDelivery } from '../hooks/chat/useOutboxDelivery';
 import { useWallet } from '../hooks/wallet/useWallet';
 import { useLanguageSync } from '../hooks/accounts/useLanguageSync';
 
@@ -5,5 +6,6 @@ import { useLanguageSync } from '../hooks/accounts/useLanguageSync';
 export function ActiveSessionEffects() {
   useLanguageSync();
   useWallet();
+  useOutboxDelivery();
   return null;
 }
