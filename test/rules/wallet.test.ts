@@ -1,0 +1,56 @@
+import { assertFails } from '@firebase/rules-unit-testing';
+import { deleteDoc, doc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import {
+  buildBalancesQuery,
+  buildHistoryQuery,
+  buildPendingDebitsQuery,
+  buildRechargesQuery,
+} from '../../src/services/queries/wallet';
+import { setUpRules } from '../support/rules';
+import { createFundedUser, ELECTRICITY } from '../support/wallet';
+
+const { server, connectAs } = setUpRules();
+let uid;
+
+beforeEach(async () => {
+  uid = await createFundedUser(server);
+  server.setBehavior('paymentGateway', 'stay_pending');
+  server.setBehavior('rechargeProvider', 'stay_pending');
+  await server.call(uid, 'topUp', { amount: 1000, currency: 'NGN' });
+  await server.call(uid, 'withdraw', { amount: 1000, currency: 'NGN' });
+  await server.call(uid, 'recharge', ELECTRICITY);
+});
+
+describe.each([
+  ['balances', (db) => buildBalancesQuery(db, uid), 1],
+  ['history', (db) => buildHistoryQuery(db, uid), 4],
+  ['recharges', (db) => buildRechargesQuery(db, { uid, kind: 'electricity' }), 1],
+  ['pending recharges', (db) => buildPendingDebitsQuery(db, { uid, collection: 'recharges' }), 1],
+  [
+    'pending withdrawals',
+    (db) => buildPendingDebitsQuery(db, { uid, collection: 'withdrawals' }),
+    1,
+  ],
+])('the %s query', (_name, buildQuery, expectedCount) => {
+  test('serves its owner, even while suspended', async () => {
+    await server.db.doc(`users/${uid}`).update({ status: 'suspended' });
+    expect((await getDocs(buildQuery(connectAs(uid)))).size).toBe(expectedCount);
+  });
+
+  test('is refused to another user', async () => {
+    await assertFails(getDocs(buildQuery(connectAs('stranger'))));
+  });
+});
+
+test.each(['balances', 'walletTx', 'topUps', 'recharges', 'withdrawals'])(
+  'the owner cannot write to %s',
+  async (name) => {
+    const [document] = await server.listDocuments(name);
+    const db = connectAs(uid);
+    await assertFails(setDoc(doc(db, name, 'created'), document));
+    await assertFails(updateDoc(doc(db, name, document.id), { amount: 1_000_000 }));
+    await assertFails(deleteDoc(doc(db, name, document.id)));
+  },
+);
