@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { User } from '@ayari/domain/accounts/documents';
 import type { CollectionName, Collections } from '@ayari/domain/collections';
 import type { CallableName, CallInput } from '@ayari/domain/contract';
 import type { Currency } from '@ayari/domain/money/currencies';
@@ -9,13 +8,13 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getCollection } from '../functions/src/core/collections';
 import type { Server } from '../functions/src/core/server';
 import { runTransaction } from '../functions/src/core/transaction';
-import { saveUser } from '../functions/src/core/users';
 import { dispatchCall } from '../functions/src/dispatchCall';
 import { creditWallet } from '../functions/src/ledger';
 import { runSweeps } from '../functions/src/sweep';
 import { LOOPBACK_HOST } from './localProject';
 import type { MovableClock } from './standIns/clock';
 import { createStandIns } from './standIns/createStandIns';
+import { SMS_INBOX } from './standIns/smsSender';
 import type { StandInStore } from './standIns/store';
 
 interface CallOptions {
@@ -25,7 +24,12 @@ interface CallOptions {
 
 /** Runs the real handlers in this process, for sample data and tests. */
 export function createLocalServer(db: Firestore, store: StandInStore, clock: MovableClock) {
-  const server: Server = { db, ports: createStandIns(store, clock) };
+  // Needs no Auth emulator: a custom token is just the uid.
+  const auth: Server['auth'] = {
+    createCustomToken: (uid) => Promise.resolve(uid),
+    deleteUser: () => Promise.resolve(),
+  };
+  const server: Server = { db, auth, ports: createStandIns(store, clock) };
 
   function call<Name extends CallableName>(
     uid: string | null,
@@ -71,6 +75,20 @@ export function createLocalServer(db: Firestore, store: StandInStore, clock: Mov
     );
   }
 
+  /** Oldest first. */
+  function listSmsTexts(phone: string): string[] {
+    const messages = store.read(SMS_INBOX).filter((message) => message.phone === phone);
+    return messages.map((message) => message.text);
+  }
+
+  function getSignInCode(phone: string): string {
+    const code = listSmsTexts(phone)
+      .at(-1)
+      ?.match(/\d{4,}/)?.[0];
+    if (!code) throw new Error(`The last SMS to ${phone} holds no sign-in code.`);
+    return code;
+  }
+
   return {
     ...server,
     store,
@@ -80,7 +98,8 @@ export function createLocalServer(db: Firestore, store: StandInStore, clock: Mov
     getDocument,
     listDocuments,
     fundWallet,
-    saveUser: (user: User) => runTransaction(server, (tx) => saveUser(tx, user)),
+    listSmsTexts,
+    getSignInCode,
     runSweeps: () => runSweeps(server),
   };
 }

@@ -1,4 +1,5 @@
 import type { User } from '@ayari/domain/accounts/documents';
+import { DAY_MS } from '@ayari/domain/time/durations';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
@@ -14,26 +15,17 @@ import { SAMPLE_PEOPLE, type SamplePerson, type SampleUsers } from './people';
 import { seedRides } from './rides';
 import { seedWallets } from './wallets';
 
+const ACCOUNT_AGE_MS = 180 * DAY_MS;
 const SEEDERS = [seedWallets, seedCars, seedRides, seedChats];
 
 async function signUpPerson(server: LocalServer, person: SamplePerson): Promise<User> {
-  const user: User = {
-    ...person,
-    id: server.db.collection('users').doc().id,
-    verified_phone: person.phone,
-    photo_url: null,
-    rating_avg: 0,
-    rating_count: 0,
-    trips_completed: 0,
-    trips_cancelled: 0,
-    sms_notices: true,
-    status: 'active',
-    suspension_reason: '',
-    created_at: server.clock.now(),
-    deleted_at: null,
-  };
-  await server.saveUser(user);
-  return user;
+  const { phone, language } = person;
+  // Codes are rate-limited by IP address, so each person calls from a different one.
+  await server.call(null, 'sendSignInCode', { phone, language }, { ip: phone });
+  const code = server.getSignInCode(phone);
+  const { token: uid } = await server.call(null, 'verifySignInCode', { phone, code });
+  await server.call(uid, 'saveProfile', { ...person, photo_url: null });
+  return server.getDocument('users', uid);
 }
 
 /** Creates the sample people and their data, unless the project already has a user. */
@@ -44,6 +36,7 @@ export async function seedSamples(store: StandInStore): Promise<void> {
 
   console.log('Creating sample data.');
   const server = createLocalServer(db, store, createMovableClock(createMemoryStore()));
+  server.clock.advanceTime(-ACCOUNT_AGE_MS);
   const users: Record<string, User> = {};
   for (const [name, person] of Object.entries(SAMPLE_PEOPLE)) {
     users[name] = await signUpPerson(server, person);

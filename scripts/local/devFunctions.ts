@@ -37,6 +37,7 @@ export async function buildDevFunctions(environment: Environment) {
     ...getBundleOptions(path.join(devConfig.functions.source, 'index.ts'), outputFile),
     // The CLI passes no variables to the process in which it discovers the functions.
     define: {
+      'process.env.AYARI_FUNCTIONS_URL': JSON.stringify(environment.functionsUrl),
       'process.env.AYARI_STAND_IN_DIRECTORY': JSON.stringify(environment.standInDirectory),
     },
     write: false,

@@ -29,8 +29,14 @@ function readPortOffset(): number {
   return offset;
 }
 
-/** The ports, directories and environment variables of one set of emulators. */
-export function getEnvironment(purpose: keyof typeof PURPOSE_PORT_OFFSETS) {
+/**
+ * The ports, directories and environment variables of one set of emulators.
+ * `publicHost` is the address at which the app's device reaches this machine.
+ */
+export function getEnvironment(
+  purpose: keyof typeof PURPOSE_PORT_OFFSETS,
+  publicHost = LOOPBACK_HOST,
+) {
   const name = `${purpose}-${readPortOffset()}`;
   const portOffset = PURPOSE_PORT_OFFSETS[purpose] + readPortOffset();
   const ports = getNetworkPorts(portOffset);
@@ -42,7 +48,7 @@ export function getEnvironment(purpose: keyof typeof PURPOSE_PORT_OFFSETS) {
     stateDirectory,
     standInDirectory: path.join(stateDirectory, 'standIns'),
     controlUrl: `http://${LOOPBACK_HOST}:${ports.control}`,
-    functionsUrl: getFunctionsUrl(LOOPBACK_HOST, ports),
+    functionsUrl: getFunctionsUrl(publicHost, ports),
     variables: {
       ...OFFLINE_VARIABLES,
       FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,

@@ -7,7 +7,9 @@ import { getBalanceId } from '@ayari/domain/wallet/balances';
 import type { LocalServer } from '../../dev/localServer';
 import { setBehavior, type Behavior, type StandInName } from '../../dev/standIns/behaviors';
 import { PUSH_LOG } from '../../dev/standIns/pushNotifier';
-import { SMS_INBOX } from '../../dev/standIns/smsSender';
+import { linkPhone } from '../../functions/src/accounts/phoneLinks';
+import { runTransaction } from '../../functions/src/core/transaction';
+import { saveUser } from '../../functions/src/core/users';
 import { sendRequest } from '../../scripts/local/sendRequest';
 import { runTriggers, type Change } from './runTriggers';
 import { buildUser } from './users';
@@ -28,7 +30,10 @@ export function addTestHelpers(server: LocalServer) {
 
     async createUser(overrides: Partial<User> = {}): Promise<User> {
       const user = buildUser(overrides);
-      await server.saveUser(user);
+      await runTransaction(server, (tx) => {
+        saveUser(tx, user);
+        if (user.verified_phone) linkPhone(tx, user.id, user.verified_phone);
+      });
       return user;
     },
 
@@ -50,11 +55,6 @@ export function addTestHelpers(server: LocalServer) {
 
     setBehavior<Name extends StandInName>(name: Name, behavior: Behavior<Name>): void {
       setBehavior(store, name, behavior);
-    },
-
-    listSmsTexts(phone: string): string[] {
-      const messages = store.read(SMS_INBOX).filter((message) => message.phone === phone);
-      return messages.map((message) => message.text);
     },
 
     listPushes(uid: string) {
