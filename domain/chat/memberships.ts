@@ -1,4 +1,5 @@
 import type { Membership, Message } from './documents';
+import { isTrip } from './trips';
 
 // `applyMessage` and `applyReadMarker` are idempotent and commute with each other, because the
 // triggers that call them can fire twice and out of order.
@@ -14,7 +15,7 @@ function isNewer(message: Message, other: Message): boolean {
 
 function countsAsUnread({ sender_id, event }: Message, uid: string): boolean {
   if (sender_id === uid) return false;
-  return event === null || event.kind === 'booking' || event.kind === 'rental';
+  return event === null || isTrip(event);
 }
 
 function setUnreadTimes(membership: Membership, timesMs: number[]): Membership {

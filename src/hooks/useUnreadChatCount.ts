@@ -1,3 +1,8 @@
+import { unreadChatsResource } from '../redux/api/chat';
+import { useCurrentUser } from './useCurrentUser';
+import { useResource } from './useResource';
+
+/** The number of unmuted chats with unread messages, up to the page size of the resource. */
 export function useUnreadChatCount(): number {
-  return 0;
+  return useResource(unreadChatsResource, useCurrentUser().id).data?.length ?? 0;
 }

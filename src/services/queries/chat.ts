@@ -3,7 +3,6 @@ import type { Message, ReadMarker } from '@ayari/domain/chat/documents';
 import { getConversationPath } from '@ayari/domain/chat/ids';
 import {
   doc,
-  FieldPath,
   orderBy,
   query,
   runTransaction,
@@ -48,7 +47,7 @@ export function buildReadMarkersQuery(db: Firestore, conversationId: string) {
 /** Each word of `text` must start a word of the name. Equality filters need no composite index. */
 export function buildPeopleQuery(db: Firestore, text: string) {
   const words = [...new Set(splitNameWords(text))];
-  const filters = words.map((word) => where(new FieldPath('name_prefixes', word), '==', true));
+  const filters = words.map((word) => where(`name_prefixes.${word}`, '==', true));
   return query(getCollection(db, 'profiles'), ...filters);
 }
 

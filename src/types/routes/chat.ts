@@ -3,4 +3,5 @@ export type ChatParams = {
   NewChat: undefined;
   NewGroup: undefined;
   ChatDetails: { conversationId: string };
+  AddGroupMembers: { conversationId: string };
 };

@@ -1,0 +1,77 @@
+import type { Membership, Message } from '@ayari/domain/chat/documents';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { useMessageText } from '../../hooks/chat/useMessageText';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToast } from '../../hooks/useToast';
+import { BottomSheet } from '../common/BottomSheet';
+import { MenuGroup } from '../common/MenuGroup';
+import { MenuRow } from '../common/MenuRow';
+import { Text } from '../common/Text';
+
+interface MessageActionsSheetProps {
+  membership: Membership;
+  message: Message;
+  onClose: () => void;
+}
+
+export function MessageActionsSheet({ membership, message, onClose }: MessageActionsSheetProps) {
+  const { t } = useTranslation(['chat', 'common']);
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { describeMessage, formatName } = useMessageText();
+  const userId = message.sender_id;
+  const isOwn = userId === membership.user_id;
+
+  async function copyText() {
+    onClose();
+    const isCopied = await setStringAsync(message.text);
+    showToast(
+      isCopied
+        ? { message: t('common:copied') }
+        : { message: t('room.copyFailed'), tone: 'danger' },
+    );
+  }
+
+  function openProfile() {
+    onClose();
+    navigation.navigate('PublicProfile', { userId });
+  }
+
+  function openReport() {
+    onClose();
+    navigation.navigate('Report', {
+      userId,
+      conversationId: membership.conversation_id,
+      messageId: message.id,
+    });
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={isOwn ? t('you') : formatName(message.sender_name)}
+      onClose={onClose}
+    >
+      <Text tone="secondary" numberOfLines={3}>
+        {describeMessage(message)}
+      </Text>
+      <MenuGroup>
+        {message.text !== '' && (
+          <MenuRow icon="content-copy" label={t('common:copy')} onPress={copyText} />
+        )}
+        {!isOwn && message.sender_name !== '' && (
+          <MenuRow icon="account-outline" label={t('viewProfile')} onPress={openProfile} />
+        )}
+        {!isOwn && (
+          <MenuRow
+            icon="flag-outline"
+            tone="danger"
+            label={t('room.report')}
+            onPress={openReport}
+          />
+        )}
+      </MenuGroup>
+    </BottomSheet>
+  );
+}
