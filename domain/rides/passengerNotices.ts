@@ -186,7 +186,7 @@ export const PASSENGER_NOTICES = {
     },
     fr: {
       title: 'Votre signalement a été examiné',
-      body: 'Un modérateur a examiné {{route}}, {{time}} et a versé les {{amount}} à {{name}}.',
+      body: 'Un modérateur a examiné {{route}}, {{time}} et a versé les {{amount}} au conducteur.',
     },
     sw: {
       title: 'Ripoti yako imekaguliwa',

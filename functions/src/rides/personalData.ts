@@ -1,4 +1,5 @@
 import type { PersonSummary } from '@ayari/domain/accounts/documents';
+import { createTombstone } from '@ayari/domain/accounts/tombstone';
 import type { CollectionName } from '@ayari/domain/collections';
 import type { Query } from 'firebase-admin/firestore';
 import { deleteWhere, scanPages } from '../core/collections';
@@ -27,14 +28,7 @@ export async function refreshPerson(server: Server, person: PersonSummary): Prom
 
 /** Bookings stay as the other party's history, without the name and photo of `uid`. */
 export async function eraseUser(server: Server, uid: string): Promise<void> {
-  const person: PersonSummary = {
-    id: uid,
-    display_name: '',
-    photo_url: null,
-    rating_avg: 0,
-    rating_count: 0,
-    phone_verified: false,
-  };
+  const person = createTombstone(uid);
   for (const role of ['driver', 'passenger'] as const) {
     await updateMatches(server, 'bookings', queryBookings(server, role, uid), { [role]: person });
     await deleteWhere(server.db, 'tripCards', `${role}_id`, uid);
