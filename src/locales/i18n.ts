@@ -21,6 +21,7 @@ void i18n.init({
   defaultNS: 'common',
   resources: { en: english, fr: french, sw: swahili },
   initAsync: false,
+  showSupportNotice: false,
   // React renders values as text, so HTML escaping would show up as entities.
   interpolation: { escapeValue: false },
 });
