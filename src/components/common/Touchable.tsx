@@ -1,6 +1,8 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   Pressable,
+  type GestureResponderEvent,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -19,6 +21,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
   const isMotionReduced = useReducedMotion();
+
+  function handleKeyDown(event: GestureResponderEvent & { key: string; repeat: boolean }) {
+    if (event.key !== ' ' || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) props.onPress?.(event);
+  }
+  // In a browser, Pressable handles the space bar only for the role `button`.
+  const keyboardProps: object =
+    Platform.OS === 'web' && role !== 'button' ? { onKeyDown: handleKeyDown } : {};
+
   return (
     <Pressable
       role={role}
@@ -29,6 +41,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
         pressed && styles.pressed,
         pressed && !isMotionReduced && styles.scaled,
       ]}
+      {...keyboardProps}
       {...props}
     />
   );

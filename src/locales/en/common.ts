@@ -64,6 +64,12 @@ export const common = {
   },
   loadFailed: 'We couldn’t load this',
   refreshFailed: 'This may be out of date',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Ayari couldn’t show this screen. Go back and try again.',

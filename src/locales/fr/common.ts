@@ -67,6 +67,12 @@ export const common: Translation<typeof english> = {
   },
   loadFailed: 'Chargement impossible',
   refreshFailed: 'Ces informations ne sont peut-être plus à jour',
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Ce que vous avez saisi ici n’est pas enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
   crash: {
     title: 'Un problème est survenu',
     message: 'Ayari n’a pas pu afficher cet écran. Revenez en arrière et réessayez.',

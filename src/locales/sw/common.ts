@@ -67,6 +67,12 @@ export const common: Translation<typeof english> = {
   },
   loadFailed: 'Hatukuweza kupakia',
   refreshFailed: 'Huenda taarifa hizi zimepitwa na wakati',
+  discard: {
+    title: 'Uache mabadiliko yako?',
+    message: 'Ulichoandika hapa hakijahifadhiwa.',
+    confirm: 'Acha',
+    cancel: 'Endelea kuhariri',
+  },
   crash: {
     title: 'Hitilafu imetokea',
     message: 'Ayari haikuweza kuonyesha ukurasa huu. Rudi kisha ujaribu tena.',
