@@ -41,6 +41,8 @@ function runBundler(script: Script, environment: Environment, isForPhone: boolea
     cwd: DEV_APP_DIRECTORY,
     variables: {
       EXPO_PUBLIC_PORT_OFFSET: String(environment.portOffset),
+      // Expo otherwise announces itself to the local network.
+      EXPO_UNSTABLE_BONJOUR: '0',
       ...(process.stdout.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: '1' }),
     },
   });

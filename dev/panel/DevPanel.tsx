@@ -15,7 +15,7 @@ import { StandInsTab } from './StandInsTab';
 const TABS = [
   { value: 'people', label: 'People' },
   { value: 'sms', label: 'SMS' },
-  { value: 'standIns', label: 'Services' },
+  { value: 'standIns', label: 'Fakes' },
   { value: 'clock', label: 'Clock' },
 ] as const;
 

@@ -25,8 +25,8 @@ interface EmulatorOptions {
 const READY_LINE = /All emulators ready/;
 const FUNCTIONS_LOAD_LINE = /Loaded functions definitions|Failed to load function definition/;
 /** Errors, slow steps and the functions' own log, which the CLI prefixes with ">". */
-const NOTABLE_LINE =
-  /^> (?!.*(verification passed|Debugger listening|docs\/inspector))|error|failed|Rules updated|download|Export complete/i;
+const NOTABLE_LINE = /^> |error|failed|Rules updated|download|Export complete/i;
+const ROUTINE_LINE = /verification passed|Debugger listening|inspector/;
 
 function getCliArguments(environment: Environment, options: EmulatorOptions): string[] {
   const args = ['emulators:start', '--project', PROJECT_ID];
@@ -67,7 +67,8 @@ export async function startEmulators(
   const output = new PassThrough();
   child.stdout?.pipe(output);
   const lines = createInterface(output).on('line', (line) => {
-    if (NOTABLE_LINE.test(stripVTControlCharacters(line))) console.log(line);
+    const text = stripVTControlCharacters(line);
+    if (NOTABLE_LINE.test(text) && !ROUTINE_LINE.test(text)) console.log(line);
   });
 
   async function throwOnExit(): Promise<never> {

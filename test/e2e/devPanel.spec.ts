@@ -15,7 +15,7 @@ test('the dev panel reads and controls the stand-ins', async ({ server, openApp 
   await page.getByRole('tab', { name: 'SMS' }).click();
   await expect(page.getByText('Your driver has arrived')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Services' }).click();
+  await page.getByRole('tab', { name: 'Fakes' }).click();
   await page.getByRole('radiogroup', { name: 'Sms sender' }).getByText('Fail').click();
   await expect.poll(() => getBehavior(server.store, 'smsSender')).toBe('fail');
 
