@@ -9,7 +9,6 @@ import { getLocalDate } from '@ayari/domain/time/zonedTime';
 import { getTown } from '@ayari/domain/towns/towns';
 
 import type { LocalServer } from '../localServer';
-import type { SampleUsers } from './people';
 import {
   SAMPLE_OFFERS,
   SAMPLE_RIDE_CARS,

@@ -1,3 +1,4 @@
+import { createTombstone } from '@ayari/domain/accounts/tombstone';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { hasUnfinishedRides } from '../../functions/src/rides/unfinished';
@@ -169,10 +170,7 @@ describe('account changes', () => {
 
   test('deleting a driver removes the name and plate, and keeps the booking', async () => {
     const { booking, driver } = await setUpSettledTrip();
-    await server.updateDocument('users', driver.id, {
-      status: 'deleted',
-      deleted_at: server.clock.now(),
-    });
+    await server.updateDocument('users', driver.id, createTombstone(driver, server.clock.now()));
     const names = ['rides', 'rideManifests', 'bookings', 'tripCards'] as const;
     const documents = (await Promise.all(names.map((name) => server.listDocuments(name)))).flat();
     expect(documents).toMatchObject([{ id: booking.id, driver: { display_name: '' } }]);

@@ -1,9 +1,10 @@
 import type { PersonSummary } from '@ayari/domain/accounts/documents';
-import { createTombstone } from '@ayari/domain/accounts/tombstone';
+import { toPersonSummary } from '@ayari/domain/accounts/profiles';
 import type { CollectionName } from '@ayari/domain/collections';
 import type { Query } from 'firebase-admin/firestore';
 import { deleteWhere, scanPages } from '../core/collections';
 import type { Server } from '../core/server';
+import { runTransaction } from '../core/transaction';
 import { queryBookings, queryLiveBookings, queryLiveRides } from './queries';
 
 async function updateMatches(
@@ -28,7 +29,8 @@ export async function refreshPerson(server: Server, person: PersonSummary): Prom
 
 /** Bookings stay as the other party's history, without the name and photo of `uid`. */
 export async function eraseUser(server: Server, uid: string): Promise<void> {
-  const person = createTombstone(uid);
+  const tombstone = await runTransaction(server, (tx) => tx.get('users', uid));
+  const person = toPersonSummary(tombstone);
   for (const role of ['driver', 'passenger'] as const) {
     await updateMatches(server, 'bookings', queryBookings(server, role, uid), { [role]: person });
     await deleteWhere(server.db, 'tripCards', `${role}_id`, uid);

@@ -6,12 +6,10 @@ import {
 import { getCollection } from '../core/collections';
 import type { Server } from '../core/server';
 
-export function queryRides({ db }: Server, driverId: string) {
-  return getCollection(db, 'rides').where('driver_id', '==', driverId);
-}
-
-export function queryLiveRides(server: Server, driverId: string) {
-  return queryRides(server, driverId).where('status', 'in', LIVE_RIDE_STATUSES);
+export function queryLiveRides({ db }: Server, driverId: string) {
+  return getCollection(db, 'rides')
+    .where('driver_id', '==', driverId)
+    .where('status', 'in', LIVE_RIDE_STATUSES);
 }
 
 export function queryBookings({ db }: Server, role: TripRole, uid: string) {

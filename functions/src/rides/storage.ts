@@ -11,10 +11,10 @@ import { countMaxFreeSeats } from '@ayari/domain/rides/seats';
 import type { Transaction } from '../core/transaction';
 import { addHolding, getUsage, removeHolding } from '../core/usage';
 
-// Every change to a ride or a booking passes through here, which keeps derived data consistent.
+// Every transaction writes rides and bookings through here, which keeps derived data consistent.
 
-export type RideFields = Omit<Ride, 'seats_free' | 'search_keys' | 'due_at'>;
-export type BookingFields = Omit<Booking, 'is_settled' | 'due_at'>;
+type RideFields = Omit<Ride, 'seats_free' | 'search_keys' | 'due_at'>;
+type BookingFields = Omit<Booking, 'is_settled' | 'due_at'>;
 
 function getRideDueMs(ride: RideFields): number | null {
   if (isScheduledRide(ride)) return ride.depart_at;
@@ -41,7 +41,7 @@ async function setHoldings(
   }
 }
 
-/** Apart from `saveRide`, so that a change of seats does not read or lock the driver's usage. */
+/** Separate from `saveRide`, so that a change of seats does not read or lock the driver's usage. */
 export function syncDriverHoldings(tx: Transaction, ride: Ride): Promise<void> {
   return setHoldings(tx, ride.driver_id, ride.id, {
     open_rides: isScheduledRide(ride),
