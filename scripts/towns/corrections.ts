@@ -124,7 +124,6 @@ export const POPULATIONS: Record<string, number> = {
   'GN Camayenne': 20_000,
   'KE Gilgil': 60_000,
   'KE Kakamega': 110_000,
-  'KE Kitengela': 150_000,
   'NG Gboko': 200_000,
   'NG Ile-Ife': 500_000,
   'NG Ogbomoso': 500_000,

@@ -64,7 +64,7 @@ export const HELD_OUT_ROADS = [
   'NG Abuja, Gwagwalada, Kwali, Abaji, Koton-Karfe, Lokoja, Okene, Auchi, Ekpoma, Benin City',
   'NG Ibadan, Ikire, Gbongan, Ile-Ife, Ilesa, Akure, Owo, Ifon, Benin City',
   'NG Zaria, Giwa, Funtua, Tsafe, Gusau, Maru, Talata Mafara, Sokoto',
-  'RW Kigali, Gitarama, Ruhango, Nyanza, Butare',
+  'RW Kigali, Gitarama, Ruhango, Nyanza, Huye',
   'TZ Dodoma, Manyoni, Ikungi, Singida, Igunga, Nzega, Shinyanga, Misungwi, Mwanza',
   'UG Kampala, Bombo, Wobulenzi, Luwero, Kigumba, Kiryandongo, Gulu',
   'ZA Cape Town, Malmesbury, Moorreesburg, Piketberg, Citrusdal, Clanwilliam, Vanrhynsdorp, Garies, Springbok',

@@ -1,18 +1,13 @@
 import type { CountryCode } from '@ayari/domain/places/countries';
-import { listLargestCities, searchTowns } from '@ayari/domain/towns/searchTowns';
-import { use, useMemo, useRef, useState } from 'react';
+import { use, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { CurrentUserContext } from '../../hooks/useCurrentUser';
-import { useNearestTown } from '../../hooks/useNearestTown';
-import { useRecentTowns } from '../../hooks/useRecentTowns';
-import { EmptyState } from '../common/EmptyState';
 import { FullScreenModal } from '../common/FullScreenModal';
 import type { ModalProps } from '../common/ModalFrame';
 import { SearchField } from '../common/SearchField';
-import { NearestTown } from './NearestTown';
-import { TownList } from './TownList';
+import { TownResults } from './TownResults';
 
 interface TownSearchProps {
   /** The country whose towns rank first. Defaults to the signed-in user's. */
@@ -41,48 +36,8 @@ function TownSearch({ homeCountry, onSelect }: TownSearchProps) {
   const { t } = useTranslation('towns');
   const [query, setQuery] = useState('');
   const scrollRef = useRef<ScrollView>(null);
-  const { recentTowns, addRecentTown } = useRecentTowns();
-  const { nearest, requestNearestTown } = useNearestTown();
-  const matches = useMemo(() => searchTowns(query, homeCountry), [query, homeCountry]);
-  const largestCities = useMemo(
-    () => (homeCountry ? listLargestCities(homeCountry) : []),
-    [homeCountry],
-  );
-
-  function selectTown(townId: string): void {
-    addRecentTown(townId);
-    onSelect(townId);
-  }
-
-  function renderSuggestions() {
-    const otherCities = largestCities.filter(
-      (city) => !recentTowns.some(({ id }) => id === city.id),
-    );
-    return (
-      <>
-        <NearestTown nearest={nearest} onRequest={requestNearestTown} onSelect={selectTown} />
-        <TownList title={t('recent')} icon="history" towns={recentTowns} onSelect={selectTown} />
-        <TownList
-          title={t('largest')}
-          icon="city-variant-outline"
-          towns={otherCities}
-          onSelect={selectTown}
-        />
-      </>
-    );
-  }
-
-  function renderMatches() {
-    return matches.length > 0 ? (
-      <TownList icon="map-marker-outline" towns={matches} onSelect={selectTown} />
-    ) : (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('noMatch.title')}
-        message={t('noMatch.message')}
-      />
-    );
-  }
+  // The input updates first, and the next keystroke can interrupt rendering the results.
+  const deferredQuery = useDeferredValue(query);
 
   return (
     <>
@@ -102,7 +57,7 @@ function TownSearch({ homeCountry, onSelect }: TownSearchProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}
       >
-        {query.trim() === '' ? renderSuggestions() : renderMatches()}
+        <TownResults query={deferredQuery} homeCountry={homeCountry} onSelect={onSelect} />
       </ScrollView>
     </>
   );
