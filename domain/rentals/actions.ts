@@ -35,7 +35,7 @@ export function getRentalActions(
     confirmHandover:
       canTransition(RENTAL_LIFECYCLE.handOver, status, role) && hasStarted(rental, nowMs),
     confirmReturn: canTransition(RENTAL_LIFECYCLE.return, status, role),
-    claimReturn: !isOwner && status === 'active' && rental.return_claim === null,
+    claimReturn: !isOwner && status === 'active' && rental.return_claimed_at === null,
     denyReturn: isOwner && status === 'active' && getAutoReturnMs(rental) !== null,
     rate: rental.status === 'returned' && !rental.rated_by.includes(rental[role].id),
   };

@@ -16,7 +16,7 @@ export const carListingSchema = z
     model: carTextSchema,
     year: z.number().int().min(LIMITS.oldestCarYear),
     colour: carTextSchema,
-    plate: createLineSchema(1, LIMITS.plateLength).transform((plate) => plate.toUpperCase()),
+    plate: z.string().toUpperCase().pipe(createLineSchema(1, LIMITS.plateLength)),
     seats: z.number().int().min(1).max(LIMITS.carSeats),
     transmission: z.enum(TRANSMISSIONS),
     fuel: z.enum(FUELS),
@@ -75,7 +75,11 @@ export const rentalContract = {
     },
     { rental_id: idSchema },
   ),
-  respondRental: defineCallable('payment', { rental_id: idSchema, approve: z.boolean() }, {}),
+  respondRental: defineCallable(
+    'payment',
+    { rental_id: idSchema, response: z.enum(['approve', 'decline']) },
+    {},
+  ),
   cancelRental: defineCallable('payment', { rental_id: idSchema }, {}),
   confirmHandover: defineCallable('command', { rental_id: idSchema }, {}),
   claimReturn: defineCallable('command', { rental_id: idSchema }, {}),
@@ -103,7 +107,7 @@ export type RentalRefusalCode =
   | 'car_overdue'
   | 'car_has_rentals'
   | 'already_requested'
-  | 'borrower_funds_short'
+  | 'borrower_insufficient_funds'
   | 'handover_too_early'
   | 'handover_unconfirmed'
   | 'already_recorded';

@@ -118,7 +118,8 @@ export interface Rental extends DateRange {
   respond_by_at: number;
   handed_over_at: number | null;
   /** The borrower's "I have returned it". It can be made once. */
-  return_claim: { claimed_at: number; is_denied: boolean } | null;
+  return_claimed_at: number | null;
+  return_denied_at: number | null;
   /** The last step that the server took about a late return. */
   overdue_step: 'notified' | 'reported' | null;
   closed_at: number | null;

@@ -53,8 +53,9 @@ export function getRentalEndMs(rental: Rental): number {
 }
 
 /** When the borrower's unanswered claim settles the rental; `null` without such a claim. */
-export function getAutoReturnMs({ return_claim: claim }: Rental): number | null {
-  return claim && !claim.is_denied ? claim.claimed_at + LIMITS.returnConfirmationMs : null;
+export function getAutoReturnMs(rental: Rental): number | null {
+  if (rental.return_claimed_at === null || rental.return_denied_at !== null) return null;
+  return rental.return_claimed_at + LIMITS.returnConfirmationMs;
 }
 
 export function isOverdue(rental: Rental, nowMs: number): boolean {

@@ -72,7 +72,7 @@ export const rentalRefusals: RefusalTexts<RentalRefusalCode> = {
     fr: 'Vous avez déjà demandé cette voiture pour certains de ces jours. Voir Demandes de location.',
     sw: 'Tayari umeomba gari hili kwa baadhi ya siku hizi. Angalia Maombi ya kukodi.',
   },
-  borrower_funds_short: {
+  borrower_insufficient_funds: {
     en: 'The borrower’s wallet is short. We have asked them to top up, and the request stays open.',
     fr: 'Le solde de l’emprunteur est insuffisant. Nous lui avons demandé de recharger ; la demande reste ouverte.',
     sw: 'Pochi ya mkodishwaji haitoshi. Tumemwomba aongeze pesa, na ombi bado liko wazi.',
