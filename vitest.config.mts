@@ -16,6 +16,8 @@ export default defineConfig({
         hookTimeout: TIMEOUT_MS,
       },
     })),
+    // More than a small machine has cores: these tests mostly wait for the emulator.
+    maxWorkers: 3,
     silent: 'passed-only',
   },
 });

@@ -55,15 +55,22 @@ void runScript(async (script) => {
   await assertPortsFree(environment.ports);
 
   const dataDirectory = path.join(environment.stateDirectory, 'data');
-  if (!existsSync(dataDirectory)) {
-    await rm(environment.standInDirectory, { recursive: true, force: true });
-  }
+  let hasSamples = existsSync(dataDirectory);
+  // Discards the export of an interrupted first start, so that the next start seeds again.
+  script.addCleanup(async () => {
+    if (!hasSamples) await rm(dataDirectory, { recursive: true, force: true });
+  });
   const emulators = await startEmulators(script, environment, {
     hasFunctions: true,
     host: values.phone ? ALL_INTERFACES_HOST : LOOPBACK_HOST,
     dataDirectory,
   });
-  await seedSamples(createFileStore(environment.standInDirectory));
+  if (!hasSamples) {
+    await rm(environment.standInDirectory, { recursive: true, force: true });
+    await seedSamples(createFileStore(environment.standInDirectory));
+    hasSamples = true;
+  }
+  script.addCleanup(() => console.log('\nSaving the data and stopping the emulators.'));
   await emulators.watchFunctions();
 
   console.log(`\nAyari: http://localhost:${environment.ports.web}`);

@@ -28,12 +28,9 @@ async function signUpPerson(server: LocalServer, person: SamplePerson): Promise<
   return server.getDocument('users', uid);
 }
 
-/** Creates the sample people and their data, unless the project already has a user. */
+/** Creates the sample people and their data, in an empty project. */
 export async function seedSamples(store: StandInStore): Promise<void> {
   const db = getFirestore(initializeApp({ projectId: PROJECT_ID }));
-  const existingUsers = await db.collection('users').limit(1).get();
-  if (!existingUsers.empty) return;
-
   console.log('Creating sample data.');
   const server = createLocalServer(db, store, createMovableClock(createMemoryStore()));
   server.clock.advanceTime(-ACCOUNT_AGE_MS);
