@@ -92,7 +92,15 @@ service cloud.firestore {
 
     match /cars/{id} {
       allow read: if isSignedIn()
-        && (resource.data.status == 'active' || isUser(resource.data.owner_id));
+        && (resource.data.is_listed == true || isUser(resource.data.owner_id));
+    }
+
+    match /carRecords/{id} {
+      allow get: if isUser(resource.data.owner_id);
+    }
+
+    match /rentalPlates/{id} {
+      allow get: if isUser(resource.data.borrower_id) || isUser(resource.data.owner_id);
     }
 
     match /rentals/{id} {

@@ -53,6 +53,13 @@ export const LIMITS = {
   boardingCodeDigits: 4,
   boardingCodeAttempts: 5,
 
+  carSeats: 18,
+  oldestCarYear: 1950,
+  carRequiredTrips: 20,
+  carAvailabilityDays: 730,
+  carRequests: 50,
+  odometerKm: 2_000_000,
+  conditionRecordMs: 2 * HOUR_MS,
   dailyRate: 1_000_000,
   rentalDays: 30,
   rentalRequestLifetimeMs: 24 * HOUR_MS,
