@@ -1,5 +1,6 @@
 import type { accountContract } from '@ayari/domain/accounts/contract';
 import type { Feature } from '../core/feature';
+import { deleteAccount } from './deleteAccount';
 import { eraseAccount } from './eraseAccount';
 import { saveProfile } from './saveProfile';
 import { sendSignInCode } from './sendSignInCode';
@@ -15,6 +16,7 @@ export const accountFeature: Feature<keyof typeof accountContract> = {
     saveProfile,
     setLanguage,
     setSmsNotices,
+    deleteAccount,
   },
   eraseUser: eraseAccount,
 };
