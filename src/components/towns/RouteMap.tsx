@@ -13,7 +13,7 @@ function toCoordinate({ lat, lng }: Point) {
 }
 
 /** Import this lazily: react-native-maps throws on import in a browser. */
-export default function RouteMap({ route }: { route: Route }) {
+export function RouteMap({ route }: { route: Route }) {
   const { towns, fromIndex, toIndex } = route;
   const coordinates = towns.map(toCoordinate);
   const region = getRegion(towns);

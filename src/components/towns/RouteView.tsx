@@ -1,11 +1,12 @@
 import { getTown } from '@ayari/domain/towns/towns';
 import Constants from 'expo-constants';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, tones } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { RouteDrawing } from './RouteDrawing';
+import type { Route } from './routeStyle';
 
 interface RouteViewProps {
   townIds: readonly string[];
@@ -16,7 +17,12 @@ interface RouteViewProps {
 
 const HEIGHT = 190;
 
-const RouteMap = lazy(() => import('./RouteMap'));
+// Evaluated on first render, because react-native-maps throws on import in a browser.
+function LazyRouteMap({ route }: { route: Route }) {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's inline require.
+  const { RouteMap } = require('./RouteMap') as typeof import('./RouteMap');
+  return <RouteMap route={route} />;
+}
 
 function hasNativeMap(): boolean {
   // Google Maps crashes an Android build that has no API key.
@@ -42,9 +48,7 @@ export function RouteView({
       style={styles.frame}
     >
       {hasNativeMap() && !isOffline ? (
-        <Suspense>
-          <RouteMap route={route} />
-        </Suspense>
+        <LazyRouteMap route={route} />
       ) : (
         width > 0 && <RouteDrawing route={route} size={{ width, height: HEIGHT }} />
       )}
