@@ -1,6 +1,7 @@
 import { LIMITS } from '@ayari/domain/limits';
 import {
   buildBookingRequestsQuery,
+  buildPaidCancellationsQuery,
   buildPastBookingsQuery,
   buildPastRidesQuery,
   buildRideBookingsQuery,
@@ -13,6 +14,9 @@ import { defineLiveDocument, defineLiveList } from './resources';
 /** Every seat sold separately on every leg, so that a passenger list is always one page. */
 const MAX_BOOKINGS_PER_RIDE = LIMITS.rideSeats * (LIMITS.intermediateStops + 1);
 const NEARBY_DAY_PAGE_SIZE = 10;
+/** Small, because Home reads the first page at every start. My trips shares those listeners. */
+const UPCOMING_PAGE_SIZE = 5;
+const REQUEST_PAGE_SIZE = 10;
 
 export const rideResource = defineLiveDocument('rides', { savedCount: 10 });
 export const rideManifestResource = defineLiveDocument('rideManifests', { savedCount: 5 });
@@ -28,20 +32,26 @@ export const nearbyDayRidesResource = defineLiveList('nearbyDayRides', buildRide
 });
 export const upcomingRidesResource = defineLiveList('upcomingRides', buildUpcomingRidesQuery, {
   savedCount: 1,
+  pageSize: UPCOMING_PAGE_SIZE,
 });
 export const pastRidesResource = defineLiveList('pastRides', buildPastRidesQuery);
 export const upcomingBookingsResource = defineLiveList(
   'upcomingBookings',
   buildUpcomingBookingsQuery,
-  { savedCount: 1 },
+  { savedCount: 1, pageSize: UPCOMING_PAGE_SIZE },
 );
 export const pastBookingsResource = defineLiveList('pastBookings', buildPastBookingsQuery);
 export const bookingRequestsResource = defineLiveList(
   'bookingRequests',
   buildBookingRequestsQuery,
-  { savedCount: 1 },
+  { savedCount: 1, pageSize: REQUEST_PAGE_SIZE },
 );
 export const rideBookingsResource = defineLiveList('rideBookings', buildRideBookingsQuery, {
   savedCount: 5,
   pageSize: MAX_BOOKINGS_PER_RIDE,
 });
+export const paidCancellationsResource = defineLiveList(
+  'paidCancellations',
+  buildPaidCancellationsQuery,
+  { savedCount: 5, pageSize: MAX_BOOKINGS_PER_RIDE },
+);

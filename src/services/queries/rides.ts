@@ -93,3 +93,14 @@ export const buildRideBookingsQuery: QueryBuilder<RideBookingsArg, Booking> = (d
     where('status', 'in', SEATED_BOOKING_STATUSES),
     orderBy('board_at'),
   );
+
+/** The bookings that a passenger cancelled after paying. A late one still earns the driver half. */
+export const buildPaidCancellationsQuery: QueryBuilder<RideBookingsArg, Booking> = (db, arg) =>
+  query(
+    getCollection(db, 'bookings'),
+    where(`${arg.role}_id`, '==', arg.uid),
+    where('ride_id', '==', arg.rideId),
+    where('cancellation_reason', '==', 'passenger'),
+    where('refunded_amount', '>', 0),
+    orderBy('refunded_amount'),
+  );

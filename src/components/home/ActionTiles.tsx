@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { tones } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Row';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+
+const TILES = [
+  { route: 'FindRide', icon: 'map-search-outline', tone: 'accent' },
+  { route: 'OfferRide', icon: 'steering', tone: 'success' },
+  { route: 'BorrowCar', icon: 'car-key', tone: 'info' },
+  { route: 'ListCar', icon: 'car-side', tone: 'danger' },
+] as const;
+
+const MAX_FONT_SCALE_WITH_COLUMNS = 1.4;
+
+export function ActionTiles() {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_FONT_SCALE_WITH_COLUMNS ? '100%' : '40%';
+  return (
+    <Row wrap align="stretch">
+      {TILES.map(({ route, icon, tone }) => (
+        <Card
+          key={route}
+          label={t(`tiles.${route}.title`)}
+          padding="md"
+          onPress={() => navigation.navigate(route)}
+          style={{ flexBasis, flexGrow: 1, borderColor: tones[tone].border }}
+        >
+          <IconTile icon={icon} tone={tone} size={44} />
+          <Stack gap="xxs">
+            <Text variant="subtitle">{t(`tiles.${route}.title`)}</Text>
+            <Text variant="caption" tone="secondary">
+              {t(`tiles.${route}.description`)}
+            </Text>
+          </Stack>
+        </Card>
+      ))}
+    </Row>
+  );
+}
