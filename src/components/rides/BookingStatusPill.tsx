@@ -5,9 +5,9 @@ import type { Tone } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { StatusPill } from '../common/StatusPill';
 
-export type DisplayStatus = BookingStatus | 'expired' | 'disputed' | 'refunded';
+type DisplayStatus = BookingStatus | 'expired' | 'disputed' | 'refunded';
 
-export const BOOKING_TONES: Record<DisplayStatus, Tone> = {
+const TONES: Record<DisplayStatus, Tone> = {
   requested: 'warning',
   accepted: 'success',
   declined: 'danger',
@@ -29,5 +29,5 @@ export function getDisplayStatus(booking: Booking, nowMs: number): DisplayStatus
 export function BookingStatusPill({ booking }: { booking: Booking }) {
   const { t } = useTranslation('rides');
   const status = getDisplayStatus(booking, useNow());
-  return <StatusPill label={t(`bookingStatus.${status}`)} tone={BOOKING_TONES[status]} />;
+  return <StatusPill label={t(`bookingStatus.${status}`)} tone={TONES[status]} />;
 }

@@ -22,10 +22,10 @@ export function useTripFormatters() {
   const formatters = useFormatters();
 
   function formatDuration(totalMinutes: number): string {
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
-    if (hours === 0) return t('duration.minutes', { minutes });
-    if (minutes === 0) return t('duration.hours', { hours });
+    const hours = String(Math.floor(totalMinutes / 60));
+    const minutes = String(totalMinutes % 60);
+    if (hours === '0') return t('duration.minutes', { minutes });
+    if (minutes === '0') return t('duration.hours', { hours });
     return t('duration.hoursAndMinutes', { hours, minutes });
   }
 

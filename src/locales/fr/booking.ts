@@ -1,4 +1,99 @@
 import type { Translation } from '@ayari/domain/languages';
 import type { booking as english } from '../en/booking';
 
-export const booking: Translation<typeof english> = {};
+export const booking: Translation<typeof english> = {
+  title: 'Votre réservation',
+  missingTitle: 'Cette réservation n’est pas disponible',
+  viewRide: 'Voir tout le trajet',
+  meetingPoint: 'Rendez-vous : {{location}}',
+  noMeetingPoint: 'Demandez le lieu de rendez-vous',
+  boardingCode: 'Code d’embarquement',
+  boardingCodeHint: 'Vérifiez que la plaque est {{plate}}, puis donnez ce code au conducteur.',
+  rate: 'Noter le conducteur',
+  tripText:
+    'Mon trajet Ayari : {{route}}. Départ {{departure}}, arrivée prévue {{arrival}}. Au volant : {{name}}. Voiture : {{car}}.',
+  sheet: {
+    title: 'Réserver ce trajet',
+    seats: 'Places',
+    seatPrice: '{{amount}} chacune',
+    companions: 'Je ne voyage qu’avec des femmes',
+    balance: 'Dans votre portefeuille',
+    requestTerms: 'Votre portefeuille n’est débité que si votre demande est acceptée.',
+    instantTerms: 'Votre portefeuille est débité et votre réservation confirmée tout de suite.',
+    request: 'Envoyer la demande',
+    pay: 'Payer {{amount}} et réserver',
+  },
+  refundTerms: {
+    full: 'Annulation remboursée en entier avant le {{time}}, puis à moitié.',
+    half: 'Départ dans moins de 24 heures : une réservation payée n’est remboursée qu’à moitié.',
+  },
+  status: {
+    requested: 'En attente de réponse',
+    requestedMessage:
+      '{{name}} peut répondre jusqu’au {{time}}. Vous ne payez qu’en cas d’acceptation.',
+    accepted: 'Votre trajet est confirmé',
+    acceptedMessage: '{{name}} vous prendra à {{town}}.',
+    delayed: 'Votre trajet a du retard',
+    delayedMessage: 'Nouvel horaire à {{town}} : {{time}}.',
+    boarded: 'Vous êtes à bord',
+    boardedMessage: '{{name}} a saisi votre code d’embarquement. Bon voyage.',
+    completed: 'Trajet terminé',
+    completedMessage: 'Merci d’avoir voyagé avec Ayari.',
+    clearingMessage: 'Confirmez votre voyage, ou signalez un problème avant le {{time}}.',
+    disputed: 'Signalement en cours d’examen',
+    disputedMessage:
+      'Vos {{amount}} sont bloqués jusqu’au remboursement ou à la décision d’un modérateur.',
+    releasedMessage: 'Votre signalement est clos, et le paiement revient au conducteur.',
+    refunded: 'Remboursement effectué',
+    declined: 'Demande refusée',
+    expired: 'Demande expirée',
+    cancelled: 'Cette réservation a été annulée',
+    cancelledByYou: 'Vous avez annulé cette réservation',
+    rideCancelled: 'Ce trajet a été annulé',
+    refundMessage: 'Nous avons remis {{amount}} dans votre portefeuille.',
+    noChargeMessage: 'Rien n’a été débité.',
+  },
+  funds: {
+    short: 'Ajoutez {{amount}} à votre portefeuille pour que la demande puisse être acceptée.',
+    topUp: 'Ajouter {{amount}}',
+    ready: 'Votre solde suffit maintenant. Écrivez au conducteur pour qu’il accepte.',
+  },
+  payment: {
+    due: 'À payer si acceptée',
+    paid: 'Vous avez payé',
+    refunded: 'Remboursé',
+  },
+  cancel: {
+    request: 'Annuler la demande',
+    booking: 'Annuler la réservation',
+    title: 'Annuler cette réservation ?',
+    requestMessage: 'Vous n’avez rien payé : l’annulation est gratuite.',
+    lateMessage: 'Départ dans moins de 24 heures : la moitié du prix revient au conducteur.',
+    refund: 'Remboursement',
+    confirm: 'Oui, annuler',
+    keep: 'Garder ma réservation',
+  },
+  confirmTrip: {
+    action: 'J’ai fait ce trajet',
+    title: 'Avez-vous fait ce trajet ?',
+    message: '{{name}} recevra vos {{amount}}, et vous ne pourrez plus les réclamer.',
+    confirm: 'Oui, j’ai voyagé',
+  },
+  dispute: {
+    action: 'Signaler un problème',
+    reason: 'Que s’est-il passé ?',
+    reasonRequired: 'Choisissez ce qui s’est passé.',
+    driver_no_show: 'Le conducteur n’est pas venu',
+    wrong_car_or_driver: 'Autre voiture ou conducteur',
+    details: 'Dites-nous en plus (facultatif)',
+    terms:
+      'Nous bloquons vos {{amount}} et prévenons le conducteur. S’il est d’accord, nous vous remboursons ; sinon, un modérateur décide.',
+    send: 'Envoyer le signalement',
+  },
+  rebooking: {
+    title: 'Prochains trajets sur votre itinéraire',
+    original: 'Votre réservation initiale',
+    womenOnlyTitle: 'Prochains trajets entre femmes',
+    empty: 'Aucun autre trajet ne convient pour l’instant. Nous pouvons vous prévenir.',
+  },
+};

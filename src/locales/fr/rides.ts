@@ -43,7 +43,6 @@ export const rides: Translation<typeof english> = {
     date: 'Date',
     seats: 'Places',
     womenOnlyHint: 'Seulement les trajets conduits par une femme, pour des femmes',
-    sameCity: 'Choisissez une autre ville que celle du départ.',
     recent: 'Recherches récentes',
   },
   results: {
@@ -56,6 +55,7 @@ export const rides: Translation<typeof english> = {
     emptyTitle: 'Pas encore de trajet sur cet itinéraire',
     emptyMessage: 'Nous pouvons vous prévenir dès qu’une place est proposée ce jour-là.',
     pastMessage: 'Ce jour est passé. Choisissez-en un autre.',
+    noEarlyMatch: 'Aucun des premiers trajets ne convient. Il peut y en avoir plus tard.',
     nearbyDays: 'Même itinéraire, autres jours',
     invalidTitle: 'Ce lien de recherche ne fonctionne pas',
   },
@@ -68,7 +68,6 @@ export const rides: Translation<typeof english> = {
     getOn: 'Monter à',
     getOff: 'Descendre à',
     wholeRidePrice: 'Le prix est le même, quels que soient vos arrêts.',
-    driver: 'Conducteur et voiture',
     messageDriver: 'Écrire au conducteur',
     car: 'Voiture',
     colour: 'Couleur',
@@ -80,7 +79,7 @@ export const rides: Translation<typeof english> = {
     borderMessage:
       'Emportez votre passeport ou votre carte d’identité, et au besoin un visa et un carnet de vaccination.',
     book: 'Réserver',
-    viewBooking: 'Voir ma réservation',
+    viewBooking: 'Ma réservation',
     manage: 'Gérer mon trajet',
     findAnother: 'Trouver un autre trajet',
     closed: {

@@ -43,7 +43,6 @@ export const rides: Translation<typeof english> = {
     date: 'Tarehe',
     seats: 'Viti',
     womenOnlyHint: 'Safari zinazoendeshwa na mwanamke, kwa wanawake tu',
-    sameCity: 'Chagua mji tofauti na ule unaotoka.',
     recent: 'Ulizotafuta karibuni',
   },
   results: {
@@ -56,6 +55,7 @@ export const rides: Translation<typeof english> = {
     emptyTitle: 'Bado hakuna safari kwenye njia hii',
     emptyMessage: 'Tunaweza kukujulisha mara kiti kikipatikana siku hii.',
     pastMessage: 'Siku hii imepita. Chagua siku ya baadaye.',
+    noEarlyMatch: 'Safari za mapema hazikufai. Huenda za baadaye zikakufaa.',
     nearbyDays: 'Njia hii, siku nyingine',
     invalidTitle: 'Kiungo hiki cha utafutaji hakifanyi kazi',
   },
@@ -68,7 +68,6 @@ export const rides: Translation<typeof english> = {
     getOn: 'Unapandia',
     getOff: 'Unashukia',
     wholeRidePrice: 'Dereva huyu anatoza bei moja, popote unapopanda au kushuka.',
-    driver: 'Dereva na gari',
     messageDriver: 'Mwandikie dereva',
     car: 'Gari',
     colour: 'Rangi',
@@ -80,7 +79,7 @@ export const rides: Translation<typeof english> = {
     borderMessage:
       'Beba pasipoti au kitambulisho cha taifa, pamoja na visa au kadi ya chanjo ikihitajika.',
     book: 'Hifadhi kiti',
-    viewBooking: 'Angalia nafasi yangu',
+    viewBooking: 'Nafasi yangu',
     manage: 'Simamia safari yangu',
     findAnother: 'Tafuta safari nyingine',
     closed: {

@@ -1,0 +1,16 @@
+import type { SearchCriteria } from '@ayari/domain/search/criteria';
+import { getTown } from '@ayari/domain/towns/towns';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../useFormatters';
+import { formatRoute } from './useTripFormatters';
+
+export function useSearchLabels({ fromTownId, toTownId, date, seats, womenOnly }: SearchCriteria) {
+  const { t } = useTranslation('common');
+  const { formatRelativeDay } = useFormatters();
+  const seatsLabel = t('seats', { count: seats });
+  return {
+    route: formatRoute(fromTownId, toTownId),
+    day: formatRelativeDay(date, getTown(fromTownId).time_zone),
+    filters: womenOnly ? `${seatsLabel} · ${t('womenOnly')}` : seatsLabel,
+  };
+}

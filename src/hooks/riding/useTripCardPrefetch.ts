@@ -1,0 +1,16 @@
+import { upcomingBookingsResource } from '../../redux/api/rides';
+import { upcomingTripCardsResource } from '../../redux/api/riding';
+import { useCurrentUser } from '../useCurrentUser';
+import { useResource } from '../useResource';
+
+const PREFETCHED_CARD_COUNT = 5;
+
+/** Keeps the next trips, with their plates and boarding codes, on the phone for `useBooking`. */
+export function useTripCardPrefetch(): void {
+  const uid = useCurrentUser().id;
+  const bookingIds = (useResource(upcomingBookingsResource, uid).data ?? [])
+    .filter((booking) => booking.status === 'accepted')
+    .slice(0, PREFETCHED_CARD_COUNT)
+    .map((booking) => booking.id);
+  useResource(upcomingTripCardsResource, bookingIds.length > 0 ? { uid, bookingIds } : null);
+}

@@ -1,0 +1,42 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { LoadableView } from '../../components/common/LoadableView';
+import { Screen } from '../../components/common/Screen';
+import { BookingDetails } from '../../components/riding/BookingDetails';
+import { BrokenLinkScreen } from '../../components/riding/BrokenLinkScreen';
+import { useBooking } from '../../hooks/riding/useBooking';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import type { ScreenProps } from '../../types/navigation';
+
+export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
+  const { t } = useTranslation('booking');
+  const uid = useCurrentUser().id;
+  const scrollRef = useRef<ScrollView>(null);
+  const loadable = useBooking(route.params.bookingId);
+
+  // This is the passenger's view. Its driver, who can follow the same link, has another screen.
+  const drivenRideId = loadable.data?.driver_id === uid ? loadable.data.ride_id : null;
+  useEffect(() => {
+    if (drivenRideId) navigation.replace('ManageRide', { rideId: drivenRideId });
+  }, [drivenRideId, navigation]);
+
+  // The status card is at the top, and Cancel is at the bottom.
+  const status = loadable.data?.status;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [status]);
+
+  if (loadable.data === null || loadable.failure?.code === 'not_found') {
+    return <BrokenLinkScreen title={t('title')} heading={t('missingTitle')} />;
+  }
+  return (
+    <Screen title={t('title')} syncedAtMs={loadable.syncedAtMs} scrollRef={scrollRef}>
+      <LoadableView loadable={loadable}>
+        {(booking) =>
+          booking?.passenger_id === uid && <BookingDetails key={booking.id} booking={booking} />
+        }
+      </LoadableView>
+    </Screen>
+  );
+}
