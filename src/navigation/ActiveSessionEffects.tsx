@@ -1,3 +1,4 @@
+import { useTripCardPrefetch } from '../hooks/riding/useTripCardPrefetch';
 import { useOutboxDelivery } from '../hooks/chat/useOutboxDelivery';
 import { useWallet } from '../hooks/wallet/useWallet';
 import { useLanguageSync } from '../hooks/accounts/useLanguageSync';
@@ -7,5 +8,6 @@ export function ActiveSessionEffects() {
   useLanguageSync();
   useWallet();
   useOutboxDelivery();
+  useTripCardPrefetch();
   return null;
 }
