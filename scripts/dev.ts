@@ -28,9 +28,10 @@ function getLanAddress(): string {
 /** The emulator never fires scheduled functions. */
 async function runSweepsPeriodically(script: Script, environment: Environment): Promise<void> {
   while (!script.signal.aborted) {
-    await sendRequest('POST', `${environment.functionsUrl}/runSweepsNow`).catch((error: Error) =>
-      console.warn(`The sweep failed and will be retried: ${error.message}`),
-    );
+    await sendRequest('POST', `${environment.functionsUrl}/runSweepsNow`).catch((error: Error) => {
+      if (!script.signal.aborted)
+        console.warn(`The sweep failed and will be retried: ${error.message}`);
+    });
     await sleep(SWEEP_INTERVAL_MS);
   }
 }

@@ -9,6 +9,7 @@ import { createMovableClock } from '../standIns/clock';
 import { PUSH_LOG } from '../standIns/pushNotifier';
 import { SMS_INBOX } from '../standIns/smsSender';
 import { createMemoryStore, type StandInStore } from '../standIns/store';
+import { seedAlerts } from './alerts';
 import { seedCars } from './cars';
 import { seedChats } from './chats';
 import { SAMPLE_PEOPLE, type SamplePerson, type SampleUsers } from './people';
@@ -16,7 +17,7 @@ import { seedRides } from './rides';
 import { seedWallets } from './wallets';
 
 const ACCOUNT_AGE_MS = 180 * DAY_MS;
-const SEEDERS = [seedWallets, seedCars, seedRides, seedChats];
+const SEEDERS = [seedWallets, seedCars, seedRides, seedAlerts, seedChats];
 
 async function signUpPerson(server: LocalServer, person: SamplePerson): Promise<User> {
   const { phone, language } = person;
