@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { CodeBox } from '../common/CodeBox';
 import { LoadableView } from '../common/LoadableView';
 import { Section } from '../common/Section';
+import { SafetyPanel } from '../safety/SafetyPanel';
 import { BookingStatusCard } from './BookingStatusCard';
 import { BookingTripCard } from './BookingTripCard';
 import { BorderNotice } from './BorderNotice';
@@ -58,6 +59,9 @@ export function BookingDetails({ booking }: { booking: Booking }) {
       )}
       <DriverCard driver={booking.driver} car={booking.car} plate={plate} />
       {awaitsBoarding && booking.crosses_border && <BorderNotice />}
+      {mayBeTravelling && (
+        <SafetyPanel country={getTown(booking.from_town_id).country} tripText={tripText} />
+      )}
       <PaymentCard booking={booking} />
       {getBookingActions(booking, 'passenger', nowMs).cancel && (
         <CancelBookingButton booking={booking} />
