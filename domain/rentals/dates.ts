@@ -52,14 +52,19 @@ export function getDayStatus(car: CarCalendar, date: string, today: string): Day
   return car.blocked_dates.includes(date) ? 'blocked' : 'free';
 }
 
-/** Why `car` cannot be rented for `range`, or `null`. */
-export function findDateRefusal(car: CarCalendar, range: DateRange, nowMs: number): Refusal | null {
+/** Why no car can be rented for `range`, or `null`. */
+export function findRangeRefusal(range: DateRange, today: string): Refusal | null {
   const dayCount = countRentalDays(range);
   if (dayCount < 1) return new Refusal('dates_reversed');
-  if (range.start_date < getCarToday(car, nowMs)) return new Refusal('dates_in_past');
-  if (dayCount > LIMITS.rentalDays) {
-    return new Refusal('rental_too_long', { max: LIMITS.rentalDays });
-  }
+  if (range.start_date < today) return new Refusal('dates_in_past');
+  if (dayCount <= LIMITS.rentalDays) return null;
+  return new Refusal('rental_too_long', { max: LIMITS.rentalDays });
+}
+
+/** Why `car` cannot be rented for `range`, or `null`. */
+export function findDateRefusal(car: CarCalendar, range: DateRange, nowMs: number): Refusal | null {
+  const rangeRefusal = findRangeRefusal(range, getCarToday(car, nowMs));
+  if (rangeRefusal) return rangeRefusal;
   if (range.start_date < car.available_from || range.end_date > car.available_to) {
     return new Refusal('outside_availability', {
       start_date: car.available_from,
@@ -84,4 +89,9 @@ export function findAvailabilityRefusal(
     return new Refusal('availability_too_long', { max: LIMITS.carAvailabilityDays });
   }
   return null;
+}
+
+/** The first date that a calendar of `car` shows. */
+export function getFirstOpenDate(car: CarCalendar, today: string): string {
+  return car.available_from > today ? car.available_from : today;
 }

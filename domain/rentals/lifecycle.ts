@@ -39,6 +39,10 @@ export function isLiveRental(rental: Pick<Rental, 'status'>): boolean {
   return LIVE_RENTAL_STATUSES.includes(rental.status);
 }
 
+export function isBookedRental(rental: Pick<Rental, 'status'>): boolean {
+  return BOOKED_RENTAL_STATUSES.includes(rental.status);
+}
+
 /** `uid` must be a party to the rental. */
 export function getRentalRole(rental: Rental, uid: string): RentalRole {
   return uid === rental.owner_id ? 'owner' : 'borrower';

@@ -2,6 +2,19 @@ import { hasStarted } from './actions';
 import type { Rental } from './documents';
 import { getAutoReturnMs, getRentalStatus, isOverdue } from './lifecycle';
 
+/** The ways in which a rental ends without the owner being paid. */
+const ABORTED_PHASES = [
+  'declined',
+  'dates_taken',
+  'expired',
+  'no_handover',
+  'cancelled_by_owner',
+  'cancelled_by_borrower',
+  'cancelled_by_moderation',
+] as const;
+
+type AbortedPhase = (typeof ABORTED_PHASES)[number];
+
 /** A status, refined to the detail that the two parties are shown. */
 export type RentalPhase =
   | 'requested'
@@ -13,13 +26,11 @@ export type RentalPhase =
   | 'return_claimed'
   | 'returned'
   | 'released'
-  | 'declined'
-  | 'dates_taken'
-  | 'expired'
-  | 'no_handover'
-  | 'cancelled_by_owner'
-  | 'cancelled_by_borrower'
-  | 'cancelled_by_moderation';
+  | AbortedPhase;
+
+export function isAbortedPhase(phase: RentalPhase): phase is AbortedPhase {
+  return ABORTED_PHASES.some((aborted) => aborted === phase);
+}
 
 function getCancelledPhase({ status, closure_reason: reason }: Rental): RentalPhase {
   // Without a reason, the deadline has passed and the sweep has not stored its outcome yet.

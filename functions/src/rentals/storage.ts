@@ -4,11 +4,7 @@ import { isActive, toPersonSummary } from '@ayari/domain/accounts/profiles';
 import { getCarCurrency } from '@ayari/domain/rentals/cars';
 import { getCarToday, getDayEndMs } from '@ayari/domain/rentals/dates';
 import type { Car, Rental, RentalEntry } from '@ayari/domain/rentals/documents';
-import {
-  BOOKED_RENTAL_STATUSES,
-  getNextDeadline,
-  isLiveRental,
-} from '@ayari/domain/rentals/lifecycle';
+import { getNextDeadline, isBookedRental, isLiveRental } from '@ayari/domain/rentals/lifecycle';
 import { listFilterKeys } from '@ayari/domain/rentals/search';
 import { getCityId } from '@ayari/domain/towns/towns';
 import type { Transaction } from '../core/transaction';
@@ -46,7 +42,7 @@ export async function refreshCar(tx: Transaction, carId: string): Promise<void> 
 async function syncBookedRanges(tx: Transaction, carId: string, entries: RentalEntry[]) {
   const car = await tx.get('cars', carId);
   const ranges = entries
-    .filter(({ status }) => BOOKED_RENTAL_STATUSES.includes(status))
+    .filter(isBookedRental)
     .map(({ start_date, end_date }) => ({ start_date, end_date }));
   // Each write to a car costs a read for every search that shows it.
   if (isDeepStrictEqual(ranges, car.booked_ranges)) return;
