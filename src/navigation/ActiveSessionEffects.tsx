@@ -1,3 +1,4 @@
+import { useSavedRentals } from '../hooks/rentals/useSavedRentals';
 import { useTripCardPrefetch } from '../hooks/riding/useTripCardPrefetch';
 import { useOutboxDelivery } from '../hooks/chat/useOutboxDelivery';
 import { useWallet } from '../hooks/wallet/useWallet';
@@ -9,5 +10,6 @@ export function ActiveSessionEffects() {
   useWallet();
   useOutboxDelivery();
   useTripCardPrefetch();
+  useSavedRentals();
   return null;
 }
