@@ -1,1 +1,125 @@
-export const safety = {} as const;
+export const safety = {
+  panel: {
+    title: 'Your safety',
+    share: 'Share my trip',
+    tips: 'Tips',
+    addContacts: 'Add a trusted contact',
+    addContactsHint: 'So that SOS knows who to text',
+  },
+  location: {
+    allow: 'Allow location for SOS',
+    reason: 'It goes only into a text that you send',
+    denied: 'Location is off for Ayari',
+    deniedHint: 'Allow it in your settings. SOS works without it.',
+  },
+  sos: {
+    title: 'SOS',
+    hold: 'Hold for SOS',
+    holding: 'Keep holding',
+    confirmTitle: 'Do you need help now?',
+    confirmMessage:
+      'SOS opens your dialler on {{number}} and prepares a text for people you trust.',
+    confirm: 'Open SOS',
+    notSent:
+      'Ayari has not called or texted anyone. You make the call and send the text. Neither needs data.',
+    numberLabel: 'Emergency number · {{country}}',
+    call: 'Call {{number}}',
+    callFallback: 'No answer? Try {{number}}',
+    dialFailed: 'The dialler did not open. Dial {{number}} on any phone.',
+    recipients: 'To {{names}}',
+    noRecipients: 'You choose who gets it',
+    textContacts: 'Text my contacts',
+    textAnyone: 'Text someone',
+    textFailed: 'The SMS app did not open. Use another app.',
+    shareMessage: 'Use another app',
+    message: {
+      opening: 'SOS. I need help. This is {{name}}.',
+      position: 'My position {{age}}: {{url}}',
+      noPosition: 'My phone has no position to send.',
+      closing: 'If I do not answer, call {{number}} ({{country}}).',
+    },
+    age: {
+      now: 'just now',
+      minutes: '{{count}} min ago',
+      hours: '{{count}} h ago',
+      days: '{{count}} days ago',
+    },
+  },
+  contacts: {
+    title: 'Trusted contacts',
+    intro:
+      'SOS prepares a text to these people with your trip and your last known position. Tell them that you chose them.',
+    count: '{{count}} of {{max}}',
+    privacy:
+      'Other members cannot see this list, and Ayari never contacts these people. A copy stays on this phone for when you have no data.',
+    emptyTitle: 'Who should know if you need help?',
+    emptyMessage:
+      'Add up to {{max}} people. SOS prepares a text to them with your trip and your last known position.',
+    add: 'Add a contact',
+    full: 'Your list is full. Remove someone to add another.',
+    name: 'Name',
+    phone: 'Mobile number',
+    added: '{{name}} is now a trusted contact',
+    remove: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'Your SOS text will no longer go to this number.',
+  },
+  menu: {
+    open: 'Report or block',
+    report: 'Report',
+    reportHint: 'Tell a moderator what happened',
+    blockHint: 'Stop messages and bookings between you',
+    unblockHint: 'Allow messages and bookings again',
+  },
+  block: {
+    action: 'Block',
+    title: 'Block {{name}}?',
+    message:
+      'You won’t be able to message or book each other, and we won’t tell them. A trip you already share stays until you cancel it.',
+    done: 'You blocked {{name}}',
+  },
+  unblock: {
+    action: 'Unblock',
+    label: 'Unblock {{name}}',
+    title: 'Unblock {{name}}?',
+    message: 'They will be able to message you and ask for your rides and cars again.',
+    done: 'You unblocked {{name}}',
+  },
+  blocked: {
+    title: 'Blocked people',
+    intro: 'These people cannot message you or book with you. They have not been told.',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyMessage: 'To block someone, open the menu at the top of their profile or your chat.',
+  },
+  deletedAccount: 'Deleted account',
+  report: {
+    title: {
+      person: 'Report a person',
+      chat: 'Report a chat',
+      message: 'Report a message',
+    },
+    evidence: {
+      person:
+        'A moderator gets your latest messages and trip with this person. We don’t tell them who reported.',
+      chat: 'A moderator gets the latest messages of this chat. We don’t tell its members who reported.',
+      message:
+        'A moderator gets this message and those just before it. We don’t tell the sender who reported.',
+    },
+    category: 'What is wrong?',
+    categories: {
+      harassment: 'Harassment or threats',
+      unsafe_driving: 'Unsafe driving',
+      fraud: 'Scam or theft',
+      false_identity: 'False identity',
+      inappropriate_content: 'Offensive content',
+      other: 'Something else',
+    },
+    details: 'What happened?',
+    detailsHint: 'Optional. Say when and where, if you can.',
+    alsoBlock: 'Also block {{name}}',
+    urgent: 'In danger now? A report is not read at once. Call {{number}} ({{country}}).',
+    send: 'Send report',
+    sentTitle: 'Report sent',
+    sentMessage: 'Thank you. A moderator will read it, and can suspend the account.',
+  },
+} as const;

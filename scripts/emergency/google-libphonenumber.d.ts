@@ -1,0 +1,5 @@
+declare module 'google-libphonenumber' {
+  export const ShortNumberInfo: {
+    getInstance(): { isEmergencyNumber(number: string, regionCode: string): boolean };
+  };
+}

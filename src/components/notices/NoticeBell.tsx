@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useResource } from '../../hooks/useResource';
+import { latestNoticeResource } from '../../redux/api/notices';
+import { IconButton } from '../common/IconButton';
+import { UnreadDot } from './UnreadDot';
+
+/** Opening the inbox marks the newest notice as read, so that one document decides the dot. */
+export function NoticeBell() {
+  const { t } = useTranslation('notices');
+  const navigation = useAppNavigation();
+  const latestNotice = useResource(latestNoticeResource, useCurrentUser().id).data?.[0];
+  const hasUnread = latestNotice?.is_read === false;
+  return (
+    <View>
+      <IconButton
+        icon={hasUnread ? 'bell-ring' : 'bell-outline'}
+        label={t(hasUnread ? 'bellUnread' : 'title')}
+        onPress={() => navigation.navigate('Notices')}
+      />
+      {hasUnread && <UnreadDot style={styles.dot} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs, pointerEvents: 'none' },
+});

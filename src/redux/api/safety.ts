@@ -1,0 +1,3 @@
+import { defineLiveDocument } from './resources';
+
+export const trustedContactsResource = defineLiveDocument('trustedContacts', { savedCount: 1 });
