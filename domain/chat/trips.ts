@@ -1,4 +1,5 @@
 import { DAY_MS } from '../time/durations';
+import { getTown } from '../towns/towns';
 import type { ChatEvent, ChatTrip } from './documents';
 
 /** Covers a long journey or a late return, and the thanks that follow. */
@@ -12,4 +13,9 @@ export function isTrip(event: ChatEvent): event is ChatTrip {
 export function isTripCurrent(trip: ChatTrip, nowMs: number): boolean {
   const endMs = trip.kind === 'booking' ? trip.board_at : Date.parse(trip.end_date);
   return nowMs < endMs + TRIP_GRACE_PERIOD_MS;
+}
+
+export function getTripTitle(trip: ChatTrip): string {
+  if (trip.kind === 'rental') return trip.car_name;
+  return `${getTown(trip.from_town_id).name} → ${getTown(trip.to_town_id).name}`;
 }

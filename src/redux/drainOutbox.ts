@@ -5,7 +5,7 @@ import { getNowMs } from '../services/setup';
 import type { OutboxEntry } from '../types/chat';
 import type { LocalPhoto } from '../types/photos';
 import { sendCommand } from './sendCommand';
-import { outbox, pauseConversation, updateEntry } from './slices/outbox';
+import { outbox, pauseConversation, removeEntries, updateEntry } from './slices/outbox';
 import type { AppThunk } from './store';
 import { selectStoredValue } from './storedValues';
 
@@ -13,6 +13,8 @@ const TRANSIENT_CODES: Failure['code'][] = ['offline', 'outcome_unknown', 'busy'
 
 function recordFailure({ conversationId, message }: OutboxEntry, failure: Failure) {
   if (TRANSIENT_CODES.includes(failure.code)) return pauseConversation(conversationId);
+  // A former member cannot open the room, so could never retry or delete the entry.
+  if (failure.code === 'not_found') return removeEntries([message.id]);
   // An uploaded photo that no message uses is swept, so a retry uploads it again.
   return updateEntry(message.id, {
     status: 'refused',

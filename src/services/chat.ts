@@ -1,26 +1,43 @@
 import type { ReadMarker } from '@ayari/domain/chat/documents';
+import { getConversationPath } from '@ayari/domain/chat/ids';
+import type { Failure } from '@ayari/domain/errors';
 import { SECOND_MS } from '@ayari/domain/time/durations';
-import type { FirestoreError } from 'firebase/firestore';
+import { doc, getDocFromServer, type FirestoreError } from 'firebase/firestore';
 import type { CallResult } from '../types/callResult';
 import { getFirebase } from './firebase';
 import { createMessageIfAbsent, updateReadMarker, type MessageDraft } from './queries/chat';
 
 const SEND_TIMEOUT_MS = 15 * SECOND_MS;
 
-export function sendMessage(
-  conversationId: string,
-  draft: MessageDraft,
-): Promise<CallResult<null>> {
+type SendResult = CallResult<null>;
+
+function createFailure(code: Failure['code']): SendResult {
+  return { ok: false, failure: { code, params: {} } };
+}
+
+function isPermissionDenied(error: unknown): boolean {
+  return (error as FirestoreError).code === 'permission-denied';
+}
+
+async function writeMessage(conversationId: string, draft: MessageDraft): Promise<SendResult> {
+  const { firestore } = getFirebase();
+  try {
+    await createMessageIfAbsent(firestore, conversationId, draft);
+    return { ok: true, output: null };
+  } catch (error) {
+    if (!isPermissionDenied(error)) return createFailure('outcome_unknown');
+    // The rules give no reason. Only a former member is also refused the conversation itself.
+    const conversationRead = getDocFromServer(doc(firestore, getConversationPath(conversationId)));
+    const isFormerMember = await conversationRead.then(() => false, isPermissionDenied);
+    return createFailure(isFormerMember ? 'not_found' : 'unavailable');
+  }
+}
+
+export function sendMessage(conversationId: string, draft: MessageDraft): Promise<SendResult> {
   return new Promise((resolve) => {
-    const resolveFailure = (code: 'unavailable' | 'outcome_unknown') =>
-      resolve({ ok: false, failure: { code, params: {} } });
-    const timeout = setTimeout(() => resolveFailure('outcome_unknown'), SEND_TIMEOUT_MS);
-    createMessageIfAbsent(getFirebase().firestore, conversationId, draft)
-      .then(() => resolve({ ok: true, output: null }))
-      // The rules give no reason, which also keeps a block from the blocked person.
-      .catch((error: FirestoreError) =>
-        resolveFailure(error.code === 'permission-denied' ? 'unavailable' : 'outcome_unknown'),
-      )
+    const timeout = setTimeout(() => resolve(createFailure('outcome_unknown')), SEND_TIMEOUT_MS);
+    void writeMessage(conversationId, draft)
+      .then(resolve)
       .finally(() => clearTimeout(timeout));
   });
 }

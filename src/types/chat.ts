@@ -20,7 +20,7 @@ export interface OutboxEntry {
 
 export type DeliveryStatus = 'sending' | 'notSent' | 'sent' | 'read';
 
-/** One row of a chat room. Each field keeps its identity while the row is unchanged. */
+/** One row of a chat room. */
 export interface TimelineItem {
   message: Message;
   localPhoto: LocalPhoto | null;

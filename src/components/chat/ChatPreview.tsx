@@ -2,6 +2,7 @@ import type { Membership } from '@ayari/domain/chat/documents';
 import { useTranslation } from 'react-i18next';
 import type { TextTone } from '../../constants/theme';
 import { useMessageText } from '../../hooks/chat/useMessageText';
+import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import { useBlockedIds } from '../../hooks/useBlockedIds';
 import { useUnsentContent } from '../../hooks/chat/useUnsentContent';
 import { getDeliveryStatus, isHiddenMessage } from '../../utils/chatTimeline';
@@ -10,7 +11,8 @@ import { Text } from '../common/Text';
 /** One line about a chat: an unsent message, else a draft, else the last message. */
 export function ChatPreview({ membership }: { membership: Membership }) {
   const { t } = useTranslation('chat');
-  const { describeMessage, formatName } = useMessageText();
+  const describeMessage = useMessageText();
+  const formatName = useNameFormatter();
   const blockedIds = useBlockedIds();
   const { entry, draft } = useUnsentContent(membership.conversation_id);
   const addPrefix = (prefix: string, text: string) => t('list.prefixed', { prefix, text });

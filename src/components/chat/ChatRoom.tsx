@@ -11,6 +11,7 @@ import type { TimelineItem } from '../../types/chat';
 import { Callout } from '../common/Callout';
 import { Screen } from '../common/Screen';
 import { PhotoViewer } from '../photos/PhotoViewer';
+import { PersonMenu } from '../safety/PersonMenu';
 import { ChatRoomHeader } from './ChatRoomHeader';
 import { Composer } from './Composer';
 import { MessageActionsSheet } from './MessageActionsSheet';
@@ -40,6 +41,14 @@ export function ChatRoom({ membership }: { membership: Membership }) {
     <Screen
       scroll={false}
       syncedAtMs={timeline.syncedAtMs}
+      headerRight={
+        peerId !== null && (
+          <PersonMenu
+            person={{ id: peerId, display_name: membership.title }}
+            conversationId={conversationId}
+          />
+        )
+      }
       headerContent={
         <ChatRoomHeader
           membership={membership}

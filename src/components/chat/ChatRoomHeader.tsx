@@ -1,8 +1,9 @@
 import type { ChatTrip, Membership } from '@ayari/domain/chat/documents';
+import { getTripTitle } from '@ayari/domain/chat/trips';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { getTripTitle, useMessageText } from '../../hooks/chat/useMessageText';
+import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -16,7 +17,7 @@ interface ChatRoomHeaderProps {
 
 export function ChatRoomHeader({ membership, trip, onPress }: ChatRoomHeaderProps) {
   const { t } = useTranslation('chat');
-  const { formatName } = useMessageText();
+  const formatName = useNameFormatter();
   return (
     <Touchable accessibilityHint={t('details.title')} onPress={onPress} style={styles.header}>
       <ChatAvatar membership={membership} size={40} />

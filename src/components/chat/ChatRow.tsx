@@ -1,10 +1,9 @@
 import type { Membership } from '@ayari/domain/chat/documents';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useChatTimes } from '../../hooks/chat/useChatTimes';
-import { useMessageText } from '../../hooks/chat/useMessageText';
+import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { CountBadge } from '../common/CountBadge';
 import { Icon } from '../common/Icon';
@@ -15,10 +14,10 @@ import { Touchable } from '../common/Touchable';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreview } from './ChatPreview';
 
-export const ChatRow = memo(function ChatRow({ membership }: { membership: Membership }) {
+export function ChatRow({ membership }: { membership: Membership }) {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();
-  const { formatName } = useMessageText();
+  const formatName = useNameFormatter();
   const { formatListTime } = useChatTimes();
   const unreadCount = membership.unread_times_ms.length;
 
@@ -59,7 +58,7 @@ export const ChatRow = memo(function ChatRow({ membership }: { membership: Membe
       </Stack>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },

@@ -8,6 +8,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useChatDraft } from '../../hooks/chat/useChatDraft';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { IconButton } from '../common/IconButton';
+import { MenuRow } from '../common/MenuRow';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -24,7 +25,7 @@ interface ComposerProps {
 
 export function Composer({ conversationId, trip, onSend }: ComposerProps) {
   const { t } = useTranslation(['chat', 'common']);
-  const { sendText, sendPhotos } = useSendMessage(conversationId, onSend);
+  const { sendText, sendPhotos, photoCapacity } = useSendMessage(conversationId, onSend);
   const [draft, setDraft] = useChatDraft(conversationId);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const text = cleanText(draft);
@@ -60,10 +61,18 @@ export function Composer({ conversationId, trip, onSend }: ComposerProps) {
       <PhotoSourceSheet
         visible={isPickingPhoto}
         title={t('room.sendPhoto')}
-        maxCount={LIMITS.outboxPhotos}
+        maxCount={photoCapacity}
         onPick={sendPhotos}
         onClose={() => setIsPickingPhoto(false)}
-      />
+      >
+        {photoCapacity === 0 && (
+          <MenuRow
+            icon="timer-sand"
+            tone="warning"
+            label={t('limits.outboxPhotos', { max: String(LIMITS.outboxPhotos) })}
+          />
+        )}
+      </PhotoSourceSheet>
     </Stack>
   );
 }

@@ -19,7 +19,8 @@ export function GroupSettings({
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const [isRenaming, setIsRenaming] = useState(false);
-  const isAdmin = group.admin_id === membership.user_id;
+  const adminId = group.admin_id;
+  const isAdmin = adminId === membership.user_id;
 
   return (
     <>
@@ -37,6 +38,16 @@ export function GroupSettings({
             icon="account-plus-outline"
             label={t('group.addMembers')}
             onPress={() => navigation.navigate('AddGroupMembers', { conversationId: group.id })}
+          />
+        )}
+        {!isAdmin && adminId !== null && (
+          <MenuRow
+            icon="flag-outline"
+            tone="danger"
+            label={t('group.report')}
+            onPress={() =>
+              navigation.navigate('Report', { userId: adminId, conversationId: group.id })
+            }
           />
         )}
       </MenuGroup>

@@ -2,6 +2,7 @@ import type { Membership, Message } from '@ayari/domain/chat/documents';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { useMessageText } from '../../hooks/chat/useMessageText';
+import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
 import { BottomSheet } from '../common/BottomSheet';
@@ -19,7 +20,8 @@ export function MessageActionsSheet({ membership, message, onClose }: MessageAct
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const { describeMessage, formatName } = useMessageText();
+  const describeMessage = useMessageText();
+  const formatName = useNameFormatter();
   const userId = message.sender_id;
   const isOwn = userId === membership.user_id;
 

@@ -53,7 +53,7 @@ export function MessageList({
     [isGroup, onOpenActions, onOpenPhoto],
   );
 
-  if (!timeline.data?.length) {
+  if (!timeline.data || (timeline.data.length === 0 && !hasEarlierPage)) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.placeholder}>
         {timeline.data ? (
@@ -87,9 +87,11 @@ export function MessageList({
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
-        onEndReached={hasEarlierPage ? timeline.loadMore : undefined}
+        // Only after a scroll, so that opening a room never loads a second page.
+        onEndReached={hasEarlierPage && isScrolledBack ? timeline.loadMore : undefined}
         onEndReachedThreshold={0.2}
         ListHeaderComponent={<RefreshFailure loadable={timeline} />}
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           hasEarlierPage ? (
             <Button
@@ -119,6 +121,7 @@ export function MessageList({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   placeholder: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.md },
-  content: { padding: spacing.md },
+  content: { flexGrow: 1, padding: spacing.md },
+  footer: { flexGrow: 1 },
   latestButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

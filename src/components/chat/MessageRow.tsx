@@ -1,13 +1,14 @@
 import { isTrip } from '@ayari/domain/chat/trips';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { spacing } from '../../constants/theme';
-import { useMessageText } from '../../hooks/chat/useMessageText';
+import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import type { TimelineItem } from '../../types/chat';
 import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
-import { Text } from '../common/Text';
 import { DaySeparator } from './DaySeparator';
+import { GroupEventLine } from './GroupEventLine';
 import { MessageBubble, type MessageHandlers } from './MessageBubble';
 import { TripEventCard } from './TripEventCard';
 import { UnsentActions } from './UnsentActions';
@@ -18,6 +19,16 @@ interface MessageRowProps extends TimelineItem, MessageHandlers {
 
 const AVATAR_SIZE = 28;
 
+/** RTK Query clones a list on each update, so an unchanged message arrives as a new object. */
+function arePropsEqual(
+  { message: previousMessage, ...previous }: MessageRowProps,
+  { message: nextMessage, ...next }: MessageRowProps,
+): boolean {
+  return (
+    shallowEqual(previous, next) && JSON.stringify(previousMessage) === JSON.stringify(nextMessage)
+  );
+}
+
 export const MessageRow = memo(function MessageRow({
   isGroup,
   startsDay,
@@ -25,7 +36,7 @@ export const MessageRow = memo(function MessageRow({
   ...bubbleProps
 }: MessageRowProps) {
   const { message, status, startsRun } = bubbleProps;
-  const { describeMessage, formatName } = useMessageText();
+  const formatName = useNameFormatter();
   const isOwn = status !== null;
   const hasSenderColumn = isGroup && !isOwn;
   const senderName = hasSenderColumn && startsRun ? formatName(message.sender_name) : null;
@@ -33,12 +44,7 @@ export const MessageRow = memo(function MessageRow({
   function renderContent() {
     if (message.event && isTrip(message.event))
       return <TripEventCard message={message} trip={message.event} />;
-    if (message.event)
-      return (
-        <Text variant="caption" tone="muted" align="center">
-          {describeMessage(message)}
-        </Text>
-      );
+    if (message.event) return <GroupEventLine message={message} />;
     return (
       <Row gap="sm" align="flex-start" justify={isOwn ? 'flex-end' : 'flex-start'}>
         {hasSenderColumn && (
@@ -58,7 +64,7 @@ export const MessageRow = memo(function MessageRow({
       {status === 'notSent' && <UnsentActions messageId={message.id} failure={failure} />}
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   firstRow: { paddingTop: spacing.md },

@@ -1,6 +1,7 @@
 import type { ChatTrip, Message } from '@ayari/domain/chat/documents';
+import { getTripTitle } from '@ayari/domain/chat/trips';
 import { getTown } from '@ayari/domain/towns/towns';
-import { getTripTitle, useMessageText } from '../../hooks/chat/useMessageText';
+import { useMessageText } from '../../hooks/chat/useMessageText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,7 +16,7 @@ import { Text } from '../common/Text';
 export function TripEventCard({ message, trip }: { message: Message; trip: ChatTrip }) {
   const navigation = useAppNavigation();
   const isRequester = useCurrentUser().id === message.sender_id;
-  const { describeMessage } = useMessageText();
+  const describeMessage = useMessageText();
   const { formatDate, formatDateTime } = useFormatters();
   const schedule =
     trip.kind === 'booking'

@@ -1,19 +1,13 @@
-import type { ChatEvent, ChatTrip, Message, NamedPerson } from '@ayari/domain/chat/documents';
-import { getTown } from '@ayari/domain/towns/towns';
+import type { ChatEvent, Message, NamedPerson } from '@ayari/domain/chat/documents';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../useCurrentUser';
-
-export function getTripTitle(trip: ChatTrip): string {
-  if (trip.kind === 'rental') return trip.car_name;
-  return `${getTown(trip.from_town_id).name} → ${getTown(trip.to_town_id).name}`;
-}
+import { useNameFormatter } from './useNameFormatter';
 
 /** Words for messages and events, from the reader's point of view. */
-export function useMessageText() {
+export function useMessageText(): (message: Message) => string {
   const { t } = useTranslation(['chat', 'common', 'photos']);
   const uid = useCurrentUser().id;
-
-  const formatName = (name: string) => name || t('deletedAccount');
+  const formatName = useNameFormatter();
 
   function describeEvent(event: ChatEvent, sender: NamedPerson): string {
     const voice = sender.id === uid ? 'own' : 'other';
@@ -48,5 +42,5 @@ export function useMessageText() {
     return text || t('photos:photo');
   }
 
-  return { formatName, describeMessage };
+  return describeMessage;
 }

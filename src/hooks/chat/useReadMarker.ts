@@ -17,10 +17,14 @@ export function useReadMarker(membership: Membership, messages: Message[]): void
     subscribeToAppState,
     () => AppState.currentState === 'background',
   );
-  const receivedAtMs = messages.find((message) => message.sender_id !== uid)?.created_at ?? 0;
-  const shouldAdvance = isFocused && !isInBackground && receivedAtMs > membership.read_at;
+  // The user's own message needs no write, unless it follows an unread one.
+  const newestMessage = messages.find(
+    (message) => membership.has_unread || message.sender_id !== uid,
+  );
+  const readAtMs = newestMessage?.created_at ?? 0;
+  const shouldAdvance = isFocused && !isInBackground && readAtMs > membership.read_at;
 
   useEffect(() => {
-    if (shouldAdvance) sendReadMarker(conversationId, { id: uid, read_at: receivedAtMs });
-  }, [shouldAdvance, conversationId, uid, receivedAtMs]);
+    if (shouldAdvance) sendReadMarker(conversationId, { id: uid, read_at: readAtMs });
+  }, [shouldAdvance, conversationId, uid, readAtMs]);
 }

@@ -1,12 +1,12 @@
 import { LIMITS } from '@ayari/domain/limits';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { enqueueEntries } from '../../redux/slices/outbox';
+import { enqueueEntries, selectPhotoCapacity } from '../../redux/slices/outbox';
 import { getNowMs } from '../../services/setup';
 import type { OutboxEntry } from '../../types/chat';
 import type { LocalPhoto } from '../../types/photos';
 import { useCurrentUser } from '../useCurrentUser';
-import { useAppDispatch } from '../useStore';
+import { useAppDispatch, useAppSelector } from '../useStore';
 import { useToast } from '../useToast';
 
 /** Both functions return false, after saying why, if the outbox is full. */
@@ -15,6 +15,7 @@ export function useSendMessage(conversationId: string, onEnqueued: () => void) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const user = useCurrentUser();
+  const photoCapacity = useAppSelector(selectPhotoCapacity);
 
   function buildEntry(text: string, localPhoto: LocalPhoto | null): OutboxEntry {
     const message = {
@@ -38,6 +39,7 @@ export function useSendMessage(conversationId: string, onEnqueued: () => void) {
   }
 
   return {
+    photoCapacity,
     sendText: (text: string) => sendEntries([buildEntry(text, null)]),
     sendPhotos: (photos: LocalPhoto[]) => sendEntries(photos.map((photo) => buildEntry('', photo))),
   };

@@ -103,6 +103,7 @@ export const chat = {
     remove: 'Remove from group',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'They will no longer see this group or its messages.',
+    report: 'Report group',
     leave: 'Leave group',
     leaveConfirm: 'Leave',
     leaveTitle: 'Leave this group?',

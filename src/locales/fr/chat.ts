@@ -2,7 +2,7 @@ import type { Translation } from '@ayari/domain/languages';
 import type { chat as english } from '../en/chat';
 
 export const chat: Translation<typeof english> = {
-  title: 'Discussions',
+  title: 'Messages',
   newChat: 'Nouvelle discussion',
   newGroup: 'Nouveau groupe',
   deletedAccount: 'Compte supprimé',
@@ -86,7 +86,7 @@ export const chat: Translation<typeof english> = {
     },
   },
   details: {
-    title: 'Détails de la discussion',
+    title: 'Détails',
     mute: 'Mettre en sourdine',
     muteDescription: 'Ni alerte ni pastille pour cette discussion',
   },
@@ -107,6 +107,7 @@ export const chat: Translation<typeof english> = {
     remove: 'Retirer du groupe',
     removeTitle: 'Retirer {{name}} ?',
     removeMessage: 'Cette personne ne verra plus le groupe ni ses messages.',
+    report: 'Signaler le groupe',
     leave: 'Quitter le groupe',
     leaveConfirm: 'Quitter',
     leaveTitle: 'Quitter ce groupe ?',

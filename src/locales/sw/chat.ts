@@ -2,7 +2,7 @@ import type { Translation } from '@ayari/domain/languages';
 import type { chat as english } from '../en/chat';
 
 export const chat: Translation<typeof english> = {
-  title: 'Mazungumzo',
+  title: 'Gumzo',
   newChat: 'Mazungumzo mapya',
   newGroup: 'Kikundi kipya',
   deletedAccount: 'Akaunti iliyofutwa',
@@ -107,6 +107,7 @@ export const chat: Translation<typeof english> = {
     remove: 'Mwondoe kwenye kikundi',
     removeTitle: 'Umwondoe {{name}}?',
     removeMessage: 'Hataona tena kikundi hiki wala jumbe zake.',
+    report: 'Ripoti kikundi',
     leave: 'Ondoka kwenye kikundi',
     leaveConfirm: 'Ondoka',
     leaveTitle: 'Uondoke kwenye kikundi hiki?',

@@ -2,7 +2,7 @@ import { LIMITS } from '@ayari/domain/limits';
 import { SECOND_MS } from '@ayari/domain/time/durations';
 import { getNowMs } from '../../services/setup';
 import type { OutboxEntry } from '../../types/chat';
-import type { AppThunk } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { defineStoredValue, selectStoredValue, updateStoredValue } from '../storedValues';
 
 /** Long enough for an open room's listener to deliver the stored message. */
@@ -17,12 +17,18 @@ function isExpired(entry: OutboxEntry): boolean {
   return entry.status === 'sent' && getNowMs() - entry.message.created_at > SENT_ENTRY_LIFETIME_MS;
 }
 
+function countPhotos(entries: OutboxEntry[]): number {
+  return entries.filter((entry) => entry.localPhoto !== null).length;
+}
+
 function findExceededLimit(entries: OutboxEntry[]): OutboxLimit | null {
-  const unsent = entries.filter((entry) => entry.status !== 'sent');
-  if (unsent.length > LIMITS.outboxMessages) return 'outboxMessages';
-  return unsent.filter((entry) => entry.localPhoto).length > LIMITS.outboxPhotos
-    ? 'outboxPhotos'
-    : null;
+  const unsentCount = entries.filter((entry) => entry.status !== 'sent').length;
+  if (unsentCount > LIMITS.outboxMessages) return 'outboxMessages';
+  return countPhotos(entries) > LIMITS.outboxPhotos ? 'outboxPhotos' : null;
+}
+
+export function selectPhotoCapacity(state: RootState): number {
+  return LIMITS.outboxPhotos - countPhotos(selectStoredValue(state, outbox));
 }
 
 /** A conversation's entries pause and resume together, so that none overtakes an earlier one. */
@@ -76,12 +82,12 @@ export function retryEntry(messageId: string) {
 }
 
 /** Removes the entries of `messageIds`, and any that have expired. */
-export function removeEntries(messageIds: string[]): AppThunk {
-  return (dispatch, getState) => {
+export function removeEntries(messageIds: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     const entries = selectStoredValue(getState(), outbox);
     const kept = entries.filter(
       (entry) => !messageIds.includes(entry.message.id) && !isExpired(entry),
     );
-    if (kept.length < entries.length) void dispatch(updateStoredValue(outbox, () => kept));
+    if (kept.length < entries.length) await dispatch(updateStoredValue(outbox, () => kept));
   };
 }

@@ -10,7 +10,7 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { Stack } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
-import { useMessageText } from '../../hooks/chat/useMessageText';
+import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useResource } from '../../hooks/useResource';
 import { conversationResource } from '../../redux/api/chat';
@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../types/navigation';
 function ChatDetails({ membership }: { membership: Membership }) {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
-  const { formatName } = useMessageText();
+  const formatName = useNameFormatter();
   const isGroup = membership.kind === 'group';
   const conversation = useResource(
     conversationResource,
