@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
+  /** Empty for a deleted account. */
   name: string;
   photoUrl?: string | null;
   size?: number;
@@ -26,8 +27,8 @@ export function Avatar({ name, photoUrl = null, size = 44, icon }: AvatarProps) 
   const photoUri = usePhotoUri(photoUrl, 'thumbnail');
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      {icon ? (
-        <Icon name={icon} tone="accent" size={size / 2} />
+      {icon || name === '' ? (
+        <Icon name={icon ?? 'account-outline'} tone="accent" size={size / 2} />
       ) : (
         <Text
           variant="captionStrong"

@@ -33,7 +33,7 @@ export function PersonRow({ person, subtitle, onPress, right, compact = false }:
       <Stack fill gap="none">
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={compact ? 1 : 2}>
-            {person.display_name}
+            {person.display_name || t('deletedAccount')}
           </Text>
           {person.phone_verified && (
             <View accessible role="img" aria-label={t('phoneVerified')}>

@@ -45,6 +45,7 @@ export const common = {
   unread_other: '{{count}} unread',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
+  deletedAccount: 'Deleted account',
   phoneVerified: 'Phone verified',
   rating: {
     none: 'New',

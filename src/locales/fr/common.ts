@@ -48,6 +48,7 @@ export const common: Translation<typeof english> = {
   unread_other: '{{count}} non lus',
   increase: 'Augmenter : {{label}}',
   decrease: 'Diminuer : {{label}}',
+  deletedAccount: 'Compte supprimé',
   phoneVerified: 'Téléphone vérifié',
   rating: {
     none: 'Nouveau',

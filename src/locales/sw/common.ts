@@ -48,6 +48,7 @@ export const common: Translation<typeof english> = {
   unread_other: '{{count}} hazijasomwa',
   increase: 'Ongeza {{label}}',
   decrease: 'Punguza {{label}}',
+  deletedAccount: 'Akaunti iliyofutwa',
   phoneVerified: 'Simu imethibitishwa',
   rating: {
     none: 'Mpya',
