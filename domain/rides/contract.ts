@@ -50,7 +50,7 @@ export const rideDraftSchema = z.object({
   notes: createTextSchema(0, LIMITS.notesLength),
 });
 
-const recurrenceSchema = z
+export const recurrenceSchema = z
   .object({
     /** 0 is Sunday. */
     weekdays: z.array(z.number().int().min(0).max(6)).min(1).max(7),

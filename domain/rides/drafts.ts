@@ -1,12 +1,19 @@
 import type { FailureParams } from '../errors';
 import { LIMITS } from '../limits';
+import { addDaysToDate, countDaysInclusive } from '../time/calendar';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
-import { getLocalTime } from '../time/zonedTime';
+import { getLocalDate, getLocalTime } from '../time/zonedTime';
 import { getCityId, getTown } from '../towns/towns';
 import type { DraftIssueCode, Recurrence, RideDraft } from './contract';
 import type { Ride } from './documents';
 import { getStop, listRideCurrencies } from './route';
-import { buildItinerary, getDepartureMs, listDepartureDates, listStopOffsets } from './schedule';
+import {
+  buildItinerary,
+  getDepartureMs,
+  listDepartureDates,
+  listStopOffsets,
+  type Schedule,
+} from './schedule';
 import { getStopDate } from './search';
 
 /** A broken rule: the server's refusal, and the field beside which a form shows its text. */
@@ -16,9 +23,10 @@ export interface DraftIssue {
   params: FailureParams;
 }
 
+const DAYS_PER_WEEK = 7;
 const HORIZON_PARAMS = { max: LIMITS.departureHorizonMs / DAY_MS };
 
-function findStopIssue({ stops }: RideDraft): DraftIssue | undefined {
+function findStopIssue({ stops }: Schedule): DraftIssue | undefined {
   const cityIds = stops.map((stop) => getCityId(stop.town_id));
   const repeatedId = cityIds.find((id, index) => cityIds.indexOf(id) !== index);
   if (repeatedId) {
@@ -32,7 +40,7 @@ function findStopIssue({ stops }: RideDraft): DraftIssue | undefined {
 }
 
 function findDateIssue(
-  draft: RideDraft,
+  draft: Schedule,
   repeat: Recurrence | null,
   nowMs: number,
 ): DraftIssue | undefined {
@@ -61,13 +69,23 @@ function findPriceIssue({ stops, currency, leg_prices }: RideDraft): DraftIssue 
   return undefined;
 }
 
-/** The rules that span fields or depend on the time, for the form and the server alike. */
+/** The rules on stops and dates, which a form checks before the rest of the draft is valid. */
+export function listScheduleIssues(
+  schedule: Schedule,
+  repeat: Recurrence | null,
+  nowMs: number,
+): DraftIssue[] {
+  const issues = [findStopIssue(schedule), findDateIssue(schedule, repeat, nowMs)];
+  return issues.filter((issue) => issue !== undefined);
+}
+
+/** Every rule that spans fields or depends on the time. */
 export function listDraftIssues(
   draft: RideDraft,
   repeat: Recurrence | null,
   nowMs: number,
 ): DraftIssue[] {
-  const issues = [findStopIssue(draft), findDateIssue(draft, repeat, nowMs), findPriceIssue(draft)];
+  const issues = [...listScheduleIssues(draft, repeat, nowMs), findPriceIssue(draft)];
   return issues.filter((issue) => issue !== undefined);
 }
 
@@ -122,5 +140,26 @@ export function reverseDraft(draft: RideDraft): RideDraft {
     ...draft,
     stops: stops.reverse(),
     leg_prices: draft.leg_prices && [...draft.leg_prices].reverse(),
+  };
+}
+
+function getOriginDate({ stops }: Schedule, instantMs: number): string {
+  return getLocalDate(instantMs, getTown(getStop(stops, 0).town_id).time_zone);
+}
+
+/** `draft` on the next same weekday that is after both its own date and today. */
+export function toRepeatDraft(draft: RideDraft, nowMs: number): RideDraft {
+  const dayCount = countDaysInclusive(draft.date, getOriginDate(draft, nowMs));
+  const weekCount = Math.max(1, Math.ceil(dayCount / DAYS_PER_WEEK));
+  return { ...draft, date: addDaysToDate(draft.date, weekCount * DAYS_PER_WEEK) };
+}
+
+/** `draft` reversed, on the day after its arrival, and tomorrow at the earliest. */
+export function toReturnDraft(draft: RideDraft, nowMs: number): RideDraft {
+  const reversed = reverseDraft(draft);
+  const arrivalMs = getStop(buildItinerary(draft), -1).stop_at;
+  return {
+    ...reversed,
+    date: addDaysToDate(getOriginDate(reversed, Math.max(arrivalMs, nowMs)), 1),
   };
 }

@@ -60,3 +60,28 @@ export function crossesBorder(townIds: readonly string[], segment?: Segment): bo
 export function listRideCurrencies(townIds: readonly string[]): Currency[] {
   return [...new Set(listRouteCountries(townIds).map(getCountryCurrency))];
 }
+
+/** The index at which `townId` lengthens the route least, among those that keep `roadOrderIds`. */
+export function findInsertionIndex(
+  townIds: readonly string[],
+  townId: string,
+  roadOrderIds: readonly string[],
+): number {
+  const town = getTown(townId);
+  const roadIndex = roadOrderIds.indexOf(townId);
+  const earlierIds = roadIndex < 0 ? [] : roadOrderIds.slice(0, roadIndex);
+  const laterIds = roadIndex < 0 ? [] : roadOrderIds.slice(roadIndex + 1);
+  const candidates = townIds.slice(1).map((nextId, previousIndex) => {
+    const index = previousIndex + 1;
+    const previous = getTown(getStop(townIds, previousIndex));
+    const next = getTown(nextId);
+    const misorderedIds = townIds.filter((id, stopIndex) =>
+      (stopIndex < index ? laterIds : earlierIds).includes(id),
+    );
+    const detourKm =
+      getDistanceKm(previous, town) + getDistanceKm(town, next) - getDistanceKm(previous, next);
+    return { index, misorderedCount: misorderedIds.length, detourKm };
+  });
+  candidates.sort((a, b) => a.misorderedCount - b.misorderedCount || a.detourKm - b.detourKm);
+  return getStop(candidates, 0).index;
+}

@@ -1,6 +1,6 @@
 import { addDaysToDate, getWeekday, listDates } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
-import { toInstantMs } from '../time/zonedTime';
+import { getLocalDate, toInstantMs } from '../time/zonedTime';
 import { getTown } from '../towns/towns';
 import type { Recurrence, RideDraft, StopDraft } from './contract';
 import type { RideStop } from './documents';
@@ -10,7 +10,7 @@ import { getStop, listLegDistancesKm } from './route';
 const STRAIGHT_LINE_SPEED_KMH = 52;
 const ESTIMATE_STEP_MINUTES = 5;
 
-type Schedule = Pick<RideDraft, 'stops' | 'date' | 'time'>;
+export type Schedule = Pick<RideDraft, 'stops' | 'date' | 'time'>;
 
 function estimateLegMinutes(distanceKm: number): number {
   const minutes = (distanceKm / STRAIGHT_LINE_SPEED_KMH) * 60;
@@ -41,6 +41,29 @@ export function buildItinerary(schedule: Schedule): RideStop[] {
     stop_at: departureMs + getStop(offsets, index) * MINUTE_MS,
     meeting_point,
   }));
+}
+
+/**
+ * Sets the stop at `index` to the local `time`, and shifts the later stops by as much. The day is
+ * the one that moves the stop least while keeping it after the previous stop.
+ */
+export function setStopTime(schedule: Schedule, index: number, time: string): StopDraft[] {
+  const itinerary = buildItinerary(schedule);
+  const { town_id, stop_at } = getStop(itinerary, index);
+  const timeZone = getTown(town_id).time_zone;
+  const date = getLocalDate(stop_at, timeZone);
+  const [stopMs = stop_at] = listDates(addDaysToDate(date, -1), addDaysToDate(date, 1))
+    .map((candidateDate) => toInstantMs(candidateDate, time, timeZone))
+    .filter((candidateMs) => candidateMs > getStop(itinerary, index - 1).stop_at)
+    .sort((a, b) => Math.abs(a - stop_at) - Math.abs(b - stop_at));
+  const shiftMinutes = (stopMs - stop_at) / MINUTE_MS;
+  const offsets = listStopOffsets(schedule.stops);
+  return schedule.stops.map((stop, stopIndex) => {
+    const isShifted = stopIndex === index || (stopIndex > index && stop.offset_minutes !== null);
+    return isShifted
+      ? { ...stop, offset_minutes: getStop(offsets, stopIndex) + shiftMinutes }
+      : stop;
+  });
 }
 
 /** `firstDate`, then every later date up to `repeat.until_date` that falls on a chosen weekday. */

@@ -1,4 +1,95 @@
 import type { Translation } from '@ayari/domain/languages';
 import type { offer as english } from '../en/offer';
 
-export const offer: Translation<typeof english> = {};
+export const offer: Translation<typeof english> = {
+  titles: {
+    new: 'Proposer un trajet',
+    edit: 'Modifier le trajet',
+    again: 'Proposer à nouveau',
+    return: 'Proposer le retour',
+  },
+  route: {
+    stops: 'Arrêts en chemin',
+    suggestions: 'Touchez les villes où vous pouvez vous arrêter',
+    hint: 'Les passagers peuvent monter et descendre à chaque arrêt.',
+    full: 'Un trajet compte {{max}} arrêts au plus. Retirez-en un pour en ajouter.',
+    add: 'Ajouter un arrêt',
+    duplicate: '{{town}} est déjà sur votre itinéraire.',
+    moveUp: 'Avancer {{town}}',
+    remove: 'Retirer {{town}}',
+  },
+  date: 'Date',
+  time: 'Heure',
+  localTime: 'Heure locale à {{town}}',
+  seats: 'Places',
+  seatsTaken_one: '{{count}} prise',
+  seatsTaken_other: '{{count}} prises',
+  price: {
+    label: 'Prix par place',
+    hint: 'Tout vous revient. Ayari ne prend aucuns frais.',
+    typical: 'Le prix habituel sur ce trajet est de {{amount}}.',
+    newBookings: 'Un nouveau prix ne vaut que pour les prochaines réservations.',
+  },
+  car: {
+    mine: 'Utiliser une de vos voitures',
+    description: 'Voiture',
+    placeholder: 'Marque et modèle',
+    colour: 'Couleur',
+    plate: 'Immatriculation',
+    plateHint: 'Seuls les passagers acceptés voient l’immatriculation.',
+  },
+  notes: {
+    label: 'Remarques (facultatif)',
+    placeholder: 'Bagages, climatisation, pauses…',
+  },
+  moreOptions: 'Rendez-vous, réservation immédiate, prix par étape',
+  currency: {
+    label: 'Devise',
+    hint: 'Ce trajet passe une frontière. Rien n’est converti : vérifiez votre prix après un changement.',
+  },
+  instant: {
+    label: 'Réservation immédiate',
+    description: 'Les passagers paient et sont confirmés sans vous attendre.',
+  },
+  legs: {
+    label: 'Vendre par étape',
+    description: 'Une place libérée à un arrêt est remise en vente.',
+    needsStop: 'Ajoutez d’abord un arrêt.',
+    hint: 'Personne ne paie plus que votre prix par place.',
+  },
+  repeat: {
+    label: 'Répéter',
+    description: 'Proposez le même trajet certains jours de la semaine.',
+    weekdays: 'Chaque',
+    weekdayRequired: 'Choisissez au moins un jour.',
+    until: 'Dernier jour',
+    summary_one: '{{count}} seul trajet, le {{day}}',
+    summary_other: '{{count}} trajets, le premier le {{day}}',
+    editNote: 'Vos modifications ne concernent que cette date.',
+  },
+  stops: {
+    title: 'Horaires et rendez-vous',
+    lockedTitle: 'Points de rendez-vous',
+    needsDeparture: 'Choisissez la date et l’heure pour voir l’horaire de chaque arrêt.',
+    time: 'Heure à {{town}}',
+    estimate: '{{day}}, estimée d’après la distance',
+    meetingPoint: 'Rendez-vous à {{town}}',
+    dropOffPoint: 'Point d’arrivée à {{town}}',
+  },
+  locked: {
+    title: 'Ce trajet a des réservations',
+    message:
+      'Les passagers comptent sur l’itinéraire, les horaires, la voiture et les règles de réservation, qui ne peuvent plus changer. Le reste est modifiable.',
+  },
+  draft: {
+    restored: 'Nous avons gardé l’offre commencée.',
+    discard: 'Recommencer',
+    confirm: 'Abandonner cette offre ?',
+  },
+  copied: 'Repris de votre trajet précédent. Vérifiez la date et l’heure.',
+  publish: 'Publier',
+  published_one: 'Votre trajet est publié.',
+  published_other: 'Vos {{count}} trajets sont publiés.',
+  saveChanges: 'Enregistrer',
+  saved: 'Votre trajet est mis à jour.',
+};

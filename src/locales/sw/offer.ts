@@ -1,4 +1,95 @@
 import type { Translation } from '@ayari/domain/languages';
 import type { offer as english } from '../en/offer';
 
-export const offer: Translation<typeof english> = {};
+export const offer: Translation<typeof english> = {
+  titles: {
+    new: 'Toa safari',
+    edit: 'Hariri safari',
+    again: 'Itoe tena',
+    return: 'Toa safari ya kurudi',
+  },
+  route: {
+    stops: 'Vituo njiani',
+    suggestions: 'Gusa miji unayoweza kusimama',
+    hint: 'Abiria wanaweza kupanda na kushuka kila kituo.',
+    full: 'Safari ina vituo {{max}} tu. Ondoa kimoja ili uongeze kingine.',
+    add: 'Ongeza kituo',
+    duplicate: '{{town}} tayari iko kwenye njia yako.',
+    moveUp: 'Tanguliza {{town}}',
+    remove: 'Ondoa {{town}}',
+  },
+  date: 'Tarehe',
+  time: 'Saa',
+  localTime: 'Saa za {{town}}',
+  seats: 'Viti',
+  seatsTaken_one: '{{count}} kimechukuliwa',
+  seatsTaken_other: '{{count}} vimechukuliwa',
+  price: {
+    label: 'Bei kwa kiti',
+    hint: 'Yote ni yako. Ayari haitozi ada.',
+    typical: 'Madereva hutoza {{amount}} kwa njia hii.',
+    newBookings: 'Bei mpya inahusu nafasi mpya pekee.',
+  },
+  car: {
+    mine: 'Tumia gari lako mojawapo',
+    description: 'Gari',
+    placeholder: 'Aina na modeli',
+    colour: 'Rangi',
+    plate: 'Namba ya gari',
+    plateHint: 'Ni abiria uliowakubali tu wanaoona namba ya gari.',
+  },
+  notes: {
+    label: 'Maelezo (si lazima)',
+    placeholder: 'Nafasi ya mizigo, kiyoyozi, mapumziko…',
+  },
+  moreOptions: 'Mahali pa kukutana, nafasi ya papo hapo, bei za sehemu',
+  currency: {
+    label: 'Sarafu',
+    hint: 'Safari hii inavuka mpaka. Kiasi hakibadilishwi, kwa hiyo kagua bei ukibadili sarafu.',
+  },
+  instant: {
+    label: 'Nafasi ya papo hapo',
+    description: 'Abiria hulipa na kuthibitishwa bila kukusubiri.',
+  },
+  legs: {
+    label: 'Uza kwa sehemu',
+    description: 'Kiti kinachoachwa kituoni huuzwa tena kutoka hapo.',
+    needsStop: 'Ongeza kituo kwenye njia yako kwanza.',
+    hint: 'Hakuna anayelipa zaidi ya bei yako kwa kiti.',
+  },
+  repeat: {
+    label: 'Rudia',
+    description: 'Toa safari hii katika siku unazochagua za wiki.',
+    weekdays: 'Kila',
+    weekdayRequired: 'Chagua angalau siku moja.',
+    until: 'Siku ya mwisho',
+    summary_one: 'Safari {{count}} tu, {{day}}',
+    summary_other: 'Safari {{count}}, ya kwanza {{day}}',
+    editNote: 'Mabadiliko yako yanahusu tarehe hii pekee.',
+  },
+  stops: {
+    title: 'Saa na mahali pa kukutana',
+    lockedTitle: 'Mahali pa kukutana',
+    needsDeparture: 'Chagua tarehe na saa hapo juu uone utakapofika kila kituo.',
+    time: 'Saa ya kufika {{town}}',
+    estimate: '{{day}}, imekadiriwa kwa umbali',
+    meetingPoint: 'Mahali pa kukutana {{town}}',
+    dropOffPoint: 'Mahali pa kushuka {{town}}',
+  },
+  locked: {
+    title: 'Safari hii ina abiria',
+    message:
+      'Abiria wanategemea njia, saa, gari na masharti yake, kwa hiyo hayabadiliki. Bado unaweza kubadili yaliyo hapa chini.',
+  },
+  draft: {
+    restored: 'Tumehifadhi safari uliyoanza kujaza.',
+    discard: 'Anza upya',
+    confirm: 'Ufute ulichojaza?',
+  },
+  copied: 'Imejazwa kutoka safari yako ya awali. Kagua tarehe na saa.',
+  publish: 'Chapisha',
+  published_one: 'Safari yako imechapishwa.',
+  published_other: 'Safari zako {{count}} zimechapishwa.',
+  saveChanges: 'Hifadhi mabadiliko',
+  saved: 'Safari yako imesasishwa.',
+};

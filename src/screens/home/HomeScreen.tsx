@@ -5,6 +5,7 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { ActionTiles } from '../../components/home/ActionTiles';
 import { AgendaCard } from '../../components/home/AgendaCard';
+import { NoticeBell } from '../../components/notices/NoticeBell';
 import { useAgenda } from '../../hooks/home/useAgenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -20,7 +21,12 @@ export function HomeScreen() {
   const isLending = agenda.rentalRequests.length > 0;
 
   return (
-    <Screen title={t('greeting', { name: firstName })} gap="md" syncedAtMs={agenda.syncedAtMs}>
+    <Screen
+      title={t('greeting', { name: firstName })}
+      headerRight={<NoticeBell />}
+      gap="md"
+      syncedAtMs={agenda.syncedAtMs}
+    >
       <AgendaCard agenda={agenda} />
       <ActionTiles />
       {agenda.hasFailed && !isOffline && (

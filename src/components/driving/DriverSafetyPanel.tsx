@@ -1,0 +1,37 @@
+import type { Booking, Ride, RideStop } from '@ayari/domain/rides/documents';
+import { getStop } from '@ayari/domain/rides/route';
+import { getTown } from '@ayari/domain/towns/towns';
+import { useTranslation } from 'react-i18next';
+import { delayStop, formatRoute } from '../../hooks/riding/useTripFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { useResource } from '../../hooks/useResource';
+import { rideManifestResource } from '../../redux/api/rides';
+import { SafetyPanel } from '../safety/SafetyPanel';
+
+/** Renders nothing unless the ride has a confirmed passenger. */
+export function DriverSafetyPanel({ ride, bookings }: { ride: Ride; bookings: Booking[] }) {
+  const { t } = useTranslation('trips');
+  const { formatDateTime } = useFormatters();
+  const nowMs = useNow();
+  const names = bookings
+    .filter((booking) => booking.status === 'accepted')
+    .map((booking) => booking.passenger.display_name);
+  const plate = useResource(rideManifestResource, names.length > 0 ? ride.id : null).data?.plate;
+  if (names.length === 0) return null;
+
+  const stops = ride.itinerary.map((stop) => delayStop(stop, ride.delay_minutes));
+  const origin = getStop(stops, 0);
+  const destination = getStop(stops, -1);
+  const lastPassedStop = stops.filter((stop) => stop.stop_at <= nowMs).at(-1) ?? origin;
+  const formatTime = (stop: RideStop) =>
+    formatDateTime(stop.stop_at, getTown(stop.town_id).time_zone);
+  const tripText = t('tripText', {
+    route: formatRoute(origin.town_id, destination.town_id),
+    departure: formatTime(origin),
+    arrival: formatTime(destination),
+    car: [ride.car.description, ride.car.colour, plate].filter(Boolean).join(', '),
+    names: names.join(', '),
+  });
+  return <SafetyPanel country={getTown(lastPassedStop.town_id).country} tripText={tripText} />;
+}

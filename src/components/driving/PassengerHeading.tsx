@@ -1,0 +1,62 @@
+import type { Booking } from '@ayari/domain/rides/documents';
+import { useTranslation } from 'react-i18next';
+import { useDirectChat } from '../../hooks/chat/useDirectChat';
+import { delayStop, formatRoute, useTripFormatters } from '../../hooks/riding/useTripFormatters';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Divider } from '../common/Divider';
+import { IconButton } from '../common/IconButton';
+import { PersonRow } from '../common/PersonRow';
+import { Row } from '../common/Row';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+
+/** Who travels, between which stops, and for how much. */
+export function PassengerHeading({ booking }: { booking: Booking }) {
+  const { t } = useTranslation(['trips', 'common']);
+  const navigation = useAppNavigation();
+  const { formatAmount, formatStopDateTime } = useTripFormatters();
+  const boardingStop = delayStop(
+    { town_id: booking.from_town_id, stop_at: booking.board_at },
+    booking.delay_minutes,
+  );
+  const hasAccount = booking.passenger.display_name !== '';
+  const openProfile = () => navigation.navigate('PublicProfile', { userId: booking.passenger_id });
+  const { openChat, isOpening } = useDirectChat((conversationId) =>
+    navigation.navigate('ChatRoom', { conversationId }),
+  );
+  return (
+    <>
+      <PersonRow
+        person={booking.passenger}
+        onPress={hasAccount ? openProfile : undefined}
+        right={
+          hasAccount && (
+            <IconButton
+              icon="message-text-outline"
+              label={t('passenger.message', { name: booking.passenger.display_name })}
+              disabled={isOpening}
+              onPress={() => openChat(booking.passenger_id)}
+            />
+          )
+        }
+      />
+      <Divider />
+      <Stack gap="xxs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="bodyStrong">{formatRoute(booking.from_town_id, booking.to_town_id)}</Text>
+          <Text variant="subtitle" tone="accent">
+            {formatAmount(booking.amount, booking.currency)}
+          </Text>
+        </Row>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="caption" tone="secondary">
+            {formatStopDateTime(boardingStop)}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t('common:seats', { count: booking.seats })}
+          </Text>
+        </Row>
+      </Stack>
+    </>
+  );
+}
