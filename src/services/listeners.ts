@@ -74,20 +74,14 @@ export function watchPages<Arg, Item>(
   const isLastPageFull = () => pages.at(-1)?.items?.length === pageSize;
 
   function listen(page: Page<Item>, pageQuery: Query<Item>) {
-    // Applying only the changes keeps the identity of unchanged items, so their rows do not render.
-    const items: Item[] = [];
     page.stop?.();
     page.stop = onSnapshot(
       pageQuery,
       { includeMetadataChanges: true },
       (snapshot) => {
-        for (const change of snapshot.docChanges()) {
-          if (change.type !== 'added') items.splice(change.oldIndex, 1);
-          if (change.type !== 'removed') items.splice(change.newIndex, 0, change.doc.data());
-        }
         // A cached result can be partial or empty, and would read as "there are none".
         if (snapshot.metadata.fromCache) return observer.onStale();
-        page.items = [...items];
+        page.items = snapshot.docs.map((document) => document.data());
         page.lastSnapshot = snapshot.docs.at(-1);
         if (pages.some((other) => !other.items)) return;
         observer.onData(
