@@ -1,3 +1,4 @@
+import { useBoardingCodeDelivery } from '../hooks/driving/useBoardingCodeDelivery';
 import { useSavedRentals } from '../hooks/rentals/useSavedRentals';
 import { useTripCardPrefetch } from '../hooks/riding/useTripCardPrefetch';
 import { useOutboxDelivery } from '../hooks/chat/useOutboxDelivery';
@@ -11,5 +12,6 @@ export function ActiveSessionEffects() {
   useOutboxDelivery();
   useTripCardPrefetch();
   useSavedRentals();
+  useBoardingCodeDelivery();
   return null;
 }
