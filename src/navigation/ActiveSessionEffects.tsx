@@ -1,3 +1,4 @@
+import { usePassengerListPrefetch } from '../hooks/driving/usePassengerListPrefetch';
 import { useBoardingCodeDelivery } from '../hooks/driving/useBoardingCodeDelivery';
 import { useSavedRentals } from '../hooks/rentals/useSavedRentals';
 import { useTripCardPrefetch } from '../hooks/riding/useTripCardPrefetch';
@@ -13,5 +14,6 @@ export function ActiveSessionEffects() {
   useTripCardPrefetch();
   useSavedRentals();
   useBoardingCodeDelivery();
+  usePassengerListPrefetch();
   return null;
 }
