@@ -8,6 +8,7 @@ import {
   signInByPhone,
 } from '../support/accounts';
 import { uploadTestPhoto } from '../support/photos';
+import { setUpRental } from '../support/rentals';
 import { completeRide, setUpAcceptedBooking } from '../support/rides';
 import { createTestServer, type TestServer } from '../support/testServer';
 
@@ -78,6 +79,18 @@ test('refuses while an earning is clearing', async () => {
   const { driver, ride } = await setUpAcceptedBooking(server);
   await completeRide(server, ride);
   await expect(deleteAccount(driver.id)).rejects.toMatchObject({ code: 'rides_remain' });
+});
+
+test('refuses during a rental', async () => {
+  const { owner } = await setUpRental(server, 'active');
+  await expect(deleteAccount(owner.id)).rejects.toMatchObject({ code: 'rentals_remain' });
+});
+
+test('refuses while a top-up is pending', async () => {
+  const { id } = await server.createUser();
+  server.setBehavior('paymentGateway', 'stay_pending');
+  await server.call(id, 'topUp', { amount: 1000, currency: 'NGN' });
+  await expect(deleteAccount(id)).rejects.toMatchObject({ code: 'payment_remains' });
 });
 
 test('refuses a debt', async () => {

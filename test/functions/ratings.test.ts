@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { runTransaction } from '../../functions/src/core/transaction';
 import { hideRating } from '../../functions/src/ratings/hideRating';
 import { deleteAndEraseAccount } from '../support/accounts';
+import { setUpRental } from '../support/rentals';
 import { completeRide, setUpAcceptedBooking } from '../support/rides';
 import { createTestServer, type TestServer } from '../support/testServer';
 
@@ -23,6 +24,15 @@ function rateBooking(uid: string, booking: { id: string }, stars = 4) {
     context_id: booking.id,
     stars,
     comment: 'On time.',
+  });
+}
+
+function rateRental(uid: string, rental: { id: string }) {
+  return server.call(uid, 'rate', {
+    context_type: 'rental',
+    context_id: rental.id,
+    stars: 5,
+    comment: '',
   });
 }
 
@@ -55,6 +65,18 @@ test('a booking cannot be rated before completion', async () => {
   await expect(rateBooking(passenger.id, booking)).rejects.toMatchObject({
     code: 'rating_too_early',
   });
+});
+
+test('a returned rental is rated once', async () => {
+  const { owner, borrower, rental } = await setUpRental(server, 'returned');
+  await rateRental(owner.id, rental);
+  await expect(rateRental(owner.id, rental)).rejects.toMatchObject({ code: 'already_rated' });
+  expect(await server.getDocument('profiles', borrower.id)).toMatchObject({ rating_count: 1 });
+});
+
+test('a rental cannot be rated before its return', async () => {
+  const { owner, rental } = await setUpRental(server, 'active');
+  await expect(rateRental(owner.id, rental)).rejects.toMatchObject({ code: 'rating_too_early' });
 });
 
 test('a third person cannot rate a booking', async () => {

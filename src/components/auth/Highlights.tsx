@@ -6,7 +6,7 @@ import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
 const HIGHLIGHTS = [
-  { key: 'rides', icon: 'car-seat', tone: 'accent' },
+  { key: 'rides', icon: 'road-variant', tone: 'accent' },
   { key: 'cars', icon: 'car-key', tone: 'info' },
   { key: 'wallet', icon: 'wallet', tone: 'success' },
 ] as const;

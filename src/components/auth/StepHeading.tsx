@@ -1,3 +1,4 @@
+import { useIsTallWindow } from '../../hooks/accounts/useIsTallWindow';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Stack } from '../common/Stack';
@@ -10,10 +11,11 @@ interface StepHeadingProps {
 }
 
 export function StepHeading({ icon, title, message }: StepHeadingProps) {
+  const isTall = useIsTallWindow();
   return (
     <Stack gap="sm">
-      <IconTile icon={icon} size={48} />
-      <Text role="heading" aria-level={2} variant="title">
+      {isTall && <IconTile icon={icon} size={48} />}
+      <Text role="heading" aria-level={2} variant={isTall ? 'title' : 'heading'}>
         {title}
       </Text>
       <Text tone="secondary">{message}</Text>

@@ -64,6 +64,7 @@ export function ProfileFields({ form, verifiedPhone }: ProfileFieldsProps) {
             {...field}
             label={t('form.gender')}
             hint={t('form.genderHint')}
+            error={field.error && (field.value ? field.error : t('form.genderRequired'))}
             options={genderOptions}
           />
         )}

@@ -1,12 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOutUser } from '../../services/auth';
 import { useConfirm } from '../useConfirm';
 
 /** Asks first, because signing out erases drafts and unsent messages. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut() {
   const { t } = useTranslation('auth');
   const confirm = useConfirm();
-  return async () => {
+  // Auth queues a sign-out behind its start-up request, which a dead connection holds until timeout.
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function signOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
       message: t('signOut.message'),
@@ -14,6 +18,10 @@ export function useSignOut(): () => Promise<void> {
       icon: 'logout',
       tone: 'danger',
     });
-    if (isConfirmed) await signOutUser();
-  };
+    if (!isConfirmed) return;
+    setIsSigningOut(true);
+    await signOutUser().finally(() => setIsSigningOut(false));
+  }
+
+  return { signOut, isSigningOut };
 }

@@ -3,11 +3,11 @@ export const auth = {
   highlights: {
     rides: {
       title: 'Share the road',
-      text: 'Seats between cities, women-only too',
+      text: 'City to city, women-only too',
     },
     cars: {
       title: 'Borrow a car',
-      text: 'From a neighbour, with no paperwork',
+      text: 'From a neighbour, no paperwork',
     },
     wallet: {
       title: 'Pay from one wallet',
@@ -85,7 +85,7 @@ export const auth = {
     removed:
       'Your profile, phone number, photo, cars, alerts, trusted contacts and the ratings you received.',
     keptTitle: 'What stays',
-    kept: 'Messages you sent, payment records, evidence in reports, and the ratings you gave, without your name.',
+    kept: 'Messages you sent, payment records and evidence in reports. Ratings you gave stay without your name.',
     suspendedNote:
       'Because this account is suspended, its phone number won’t be able to open a new one.',
     confirmTitle: 'Delete your account for good?',

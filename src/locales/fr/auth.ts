@@ -6,7 +6,7 @@ export const auth: Translation<typeof english> = {
   highlights: {
     rides: {
       title: 'Partagez la route',
-      text: 'Des places entre villes, aussi entre femmes',
+      text: 'Entre villes, aussi entre femmes',
     },
     cars: {
       title: 'Empruntez une voiture',
@@ -90,7 +90,7 @@ export const auth: Translation<typeof english> = {
     removed:
       'Votre profil, numéro, photo, vos voitures, alertes, contacts de confiance et les notes reçues.',
     keptTitle: 'Ce qui reste',
-    kept: 'Vos messages envoyés, les relevés de paiement, les preuves des signalements et les notes données, sans votre nom.',
+    kept: 'Vos messages envoyés, les relevés de paiement et les preuves des signalements. Les notes données restent, sans votre nom.',
     suspendedNote: 'Ce compte étant suspendu, son numéro ne pourra pas en ouvrir un autre.',
     confirmTitle: 'Supprimer définitivement votre compte ?',
     confirmMessage: 'Personne ne pourra le rétablir, pas même Ayari.',

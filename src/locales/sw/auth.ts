@@ -6,11 +6,11 @@ export const auth: Translation<typeof english> = {
   highlights: {
     rides: {
       title: 'Safirini pamoja',
-      text: 'Viti kati ya miji, hata vya wanawake pekee',
+      text: 'Kati ya miji, hata wanawake tu',
     },
     cars: {
       title: 'Azima gari',
-      text: 'Kutoka kwa jirani, bila makaratasi',
+      text: 'Kwa jirani, bila makaratasi',
     },
     wallet: {
       title: 'Lipa kwa pochi moja',
@@ -88,7 +88,7 @@ export const auth: Translation<typeof english> = {
     removed:
       'Wasifu wako, namba ya simu, picha, magari, arifa za njia, watu unaowaamini na tathmini ulizopokea.',
     keptTitle: 'Kinachobaki',
-    kept: 'Jumbe ulizotuma, kumbukumbu za malipo, ushahidi kwenye ripoti, na tathmini ulizotoa, bila jina lako.',
+    kept: 'Jumbe ulizotuma, kumbukumbu za malipo na ushahidi kwenye ripoti. Tathmini ulizotoa zinabaki bila jina lako.',
     suspendedNote: 'Kwa kuwa akaunti hii imesimamishwa, namba yake haitaweza kufungua nyingine.',
     confirmTitle: 'Ufute akaunti yako kabisa?',
     confirmMessage: 'Hakuna anayeweza kuirejesha, hata Ayari.',

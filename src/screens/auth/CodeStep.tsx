@@ -34,23 +34,24 @@ export function CodeStep({
   const { t } = useTranslation('auth');
   const getFailureText = useFailureText();
   const showToast = useToast();
-  const [code, setCode] = useState('');
+  const [typedCode, setTypedCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const seconds = Math.ceil((delivery.resendAtMs - useNow(SECOND_MS)) / SECOND_MS);
   const length = LIMITS.signInCodeDigits;
   const { failure, isRunning } = verification;
   const isCodeRefused = failure?.code.startsWith('code_') ?? false;
+  // A refused code leaves the boxes empty for the next attempt.
+  const code = isCodeRefused ? '' : typedCode;
 
   function editCode(text: string) {
     if (isRunning) return;
-    setCode(text);
+    setTypedCode(text);
     setIsIncomplete(false);
     verification.clearFailure();
   }
 
   async function submitCode(text: string) {
-    // Resubmitting a refused code would only use up another attempt.
-    if (isRunning || (isCodeRefused && text === code)) return;
+    if (isRunning) return;
     if (text.length < length) setIsIncomplete(true);
     else await verification.run({ phone: delivery.phone, code: text });
   }

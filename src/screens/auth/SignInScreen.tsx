@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Highlights } from '../../components/auth/Highlights';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
@@ -10,6 +10,7 @@ import { Stack } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { spacing } from '../../constants/theme';
+import { useIsTallWindow } from '../../hooks/accounts/useIsTallWindow';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getSetup } from '../../services/setup';
 import type { ScreenProps } from '../../types/navigation';
@@ -17,13 +18,11 @@ import { GoogleButton } from './GoogleButton';
 import { LANGUAGE_NAMES, LanguageSheet } from './LanguageSheet';
 
 const LINKED_ROUTES = ['Terms', 'Privacy', 'Help'] as const;
-/** Below this window height the mark shrinks, so that both buttons show without scrolling. */
-const TALL_WINDOW_HEIGHT = 740;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const languageName = LANGUAGE_NAMES[useLanguage()];
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isTall = useIsTallWindow();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { useGoogleSignIn } = getSetup();
 

@@ -2,7 +2,6 @@ import { toProfile } from '@ayari/domain/accounts/profiles';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { IconButton } from '../../components/common/IconButton';
 import { MenuGroup } from '../../components/common/MenuGroup';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
@@ -45,7 +44,7 @@ export function ProfileScreen() {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { syncedAtMs } = useSession().user;
-  const signOut = useSignOut();
+  const { signOut, isSigningOut } = useSignOut();
   const phoneRow = user.verified_phone
     ? {
         label: t('auth:verifyPhone.changeTitle'),
@@ -54,19 +53,14 @@ export function ProfileScreen() {
     : { label: t('auth:verifyPhone.title'), description: t('menu.verifyHint') };
 
   return (
-    <Screen
-      title={t('public.title')}
-      syncedAtMs={syncedAtMs}
-      headerRight={
-        <IconButton
+    <Screen title={t('public.title')} syncedAtMs={syncedAtMs}>
+      <ProfileHero profile={toProfile(user)} />
+      <MenuGroup title={t('menu.account')}>
+        <MenuRow
           icon="pencil-outline"
           label={t('edit.title')}
           onPress={() => navigation.navigate('EditProfile')}
         />
-      }
-    >
-      <ProfileHero profile={toProfile(user)} />
-      <MenuGroup title={t('menu.account')}>
         <MenuRow
           icon="cellphone-check"
           {...phoneRow}
@@ -107,6 +101,7 @@ export function ProfileScreen() {
         variant="destructive"
         icon="logout"
         label={t('auth:signOut.action')}
+        loading={isSigningOut}
         onPress={signOut}
       />
       <Text variant="caption" tone="muted" align="center">

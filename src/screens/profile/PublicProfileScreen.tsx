@@ -6,6 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { ProfileHero } from '../../components/profile/ProfileHero';
 import { ProfileFallback } from '../../components/profile/ProfileFallback';
 import { ReviewCard } from '../../components/profile/ReviewCard';
+import { PersonMenu } from '../../components/safety/PersonMenu';
 import { useBlockedIds } from '../../hooks/useBlockedIds';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useResource } from '../../hooks/useResource';
@@ -33,6 +34,7 @@ export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>) {
     <Screen
       scroll={false}
       title={t('public.title')}
+      headerRight={<PersonMenu person={profile.data} />}
       syncedAtMs={profile.syncedAtMs}
       footer={
         !isOwnProfile &&

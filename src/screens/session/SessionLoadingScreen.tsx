@@ -9,11 +9,18 @@ import { useSession } from '../../hooks/useSession';
 export function SessionLoadingScreen() {
   const { t } = useTranslation('auth');
   const { user } = useSession();
-  const signOut = useSignOut();
+  const { signOut, isSigningOut } = useSignOut();
   return (
     <Screen header="none">
       <LoadableFallback loadable={user} />
-      {user.failure && <Button variant="text" label={t('signOut.action')} onPress={signOut} />}
+      {user.failure && (
+        <Button
+          variant="text"
+          label={t('signOut.action')}
+          loading={isSigningOut}
+          onPress={signOut}
+        />
+      )}
     </Screen>
   );
 }

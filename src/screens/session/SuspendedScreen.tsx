@@ -29,7 +29,7 @@ function DeletedAccountScreen() {
 export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
   const { t } = useTranslation('auth');
   const user = useCurrentUser();
-  const signOut = useSignOut();
+  const { signOut, isSigningOut } = useSignOut();
   const showToast = useToast();
   const email = getSetup().config.supportEmail;
   const reference = t('suspended.reference', { id: user.id });
@@ -75,7 +75,13 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </MenuGroup>
-      <Button variant="secondary" icon="logout" label={t('signOut.action')} onPress={signOut} />
+      <Button
+        variant="secondary"
+        icon="logout"
+        label={t('signOut.action')}
+        loading={isSigningOut}
+        onPress={signOut}
+      />
       <Text selectable variant="caption" tone="muted" align="center">
         {reference}
       </Text>
