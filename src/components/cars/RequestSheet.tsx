@@ -1,5 +1,6 @@
 import { getRentalAmount } from '@ayari/domain/rentals/cars';
 import type { Car, DateRange } from '@ayari/domain/rentals/documents';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateRangeText } from '../../hooks/cars/useDateRangeText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -23,21 +24,32 @@ export function RequestSheet({ car, range, visible, onClose }: RequestSheetProps
   const navigation = useAppNavigation();
   const getDateRangeText = useDateRangeText();
   const requestRental = useCommand('requestRental');
+  const rentalIdRef = useRef<string | null>(null);
   const price = { amount: getRentalAmount(car, range), currency: car.currency };
 
   async function sendRequest() {
     const result = await requestRental.run({ car_id: car.id, ...range, ...price });
     if (!result.ok) return;
+    rentalIdRef.current = result.output.rental_id;
     onClose();
-    navigation.replace('Rental', { rentalId: result.output.rental_id });
+  }
+
+  function handleClose() {
+    if (!requestRental.isRunning) onClose();
+  }
+
+  // Replacing the screen unmounts this sheet, so that waits until the sheet has closed.
+  function handleHidden() {
+    requestRental.clearFailure();
+    if (rentalIdRef.current) navigation.replace('Rental', { rentalId: rentalIdRef.current });
   }
 
   return (
     <BottomSheet
       visible={visible}
       title={t('request.title')}
-      onClose={onClose}
-      onHidden={requestRental.clearFailure}
+      onClose={handleClose}
+      onHidden={handleHidden}
       footer={
         <PayButton
           command={requestRental}

@@ -3,50 +3,29 @@ import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
 import { useRentalPlate } from '../../hooks/rentals/useRentalPlate';
 import { useFormatters } from '../../hooks/useFormatters';
-import { CarFacts } from '../cars/CarFacts';
 import { CarSummary } from '../cars/CarSummary';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
 import { Divider } from '../common/Divider';
-import { Text } from '../common/Text';
-import { RentalPrice } from './RentalPrice';
 
 export function RentalTerms({ rental }: { rental: Rental }) {
   const { t } = useTranslation(['rentals', 'cars']);
-  const { formatAmount, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const plate = useRentalPlate(rental);
-  const { car, currency } = rental;
+  const { car } = rental;
   return (
-    <>
-      <Card>
-        <CarSummary
-          car={car}
-          photoUrl={car.photo_url}
-          subtitle={`${car.year} · ${car.colour} · ${getTown(car.town_id).name}`}
-        />
-        <CarFacts car={car} />
-        <Divider />
-        {plate !== undefined && (
-          <DetailRow label={t('cars:fields.plate')} value={plate} tone="accent" />
-        )}
-        <DetailRow label={t('firstDay')} value={formatDate(rental.start_date)} />
-        <DetailRow label={t('lastDay')} value={formatDate(rental.end_date)} />
-      </Card>
-      <Card>
-        <RentalPrice car={car} range={rental} currency={currency} />
-        {rental.held_amount > 0 && (
-          <Text variant="caption" tone="secondary">
-            {t('held')}
-          </Text>
-        )}
-        {rental.refunded_amount > 0 && (
-          <DetailRow
-            label={t('refunded')}
-            value={formatAmount(rental.refunded_amount, currency)}
-            tone="success"
-          />
-        )}
-      </Card>
-    </>
+    <Card>
+      <CarSummary
+        car={car}
+        photoUrl={car.photo_url}
+        subtitle={`${car.year} · ${car.colour} · ${getTown(car.town_id).name}`}
+      />
+      <Divider />
+      {plate !== undefined && (
+        <DetailRow label={t('cars:fields.plate')} value={plate} tone="accent" />
+      )}
+      <DetailRow label={t('firstDay')} value={formatDate(rental.start_date)} />
+      <DetailRow label={t('lastDay')} value={formatDate(rental.end_date)} />
+    </Card>
   );
 }

@@ -8,6 +8,7 @@ export const rentals = {
   tripsCancelled: 'Trips cancelled',
   returnDenied:
     'The owner says the car is not back. The rental stays open until they confirm its return.',
+  deletedAccount: 'Deleted account',
   firstDay: 'First day',
   lastDay: 'Last day',
   held: 'Held by Ayari until the return',

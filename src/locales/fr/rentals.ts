@@ -11,6 +11,7 @@ export const rentals: Translation<typeof english> = {
   tripsCancelled: 'Trajets annulés',
   returnDenied:
     'Le propriétaire dit ne pas avoir la voiture. La location reste ouverte jusqu’à sa confirmation.',
+  deletedAccount: 'Compte supprimé',
   firstDay: 'Premier jour',
   lastDay: 'Dernier jour',
   held: 'Gardé par Ayari jusqu’au retour',

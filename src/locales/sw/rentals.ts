@@ -10,6 +10,7 @@ export const rentals: Translation<typeof english> = {
   tripsCompleted: 'Safari zilizokamilika',
   tripsCancelled: 'Safari zilizoghairiwa',
   returnDenied: 'Mmiliki anasema gari halijarudi. Ukodishaji unabaki wazi hadi athibitishe.',
+  deletedAccount: 'Akaunti iliyofutwa',
   firstDay: 'Siku ya kwanza',
   lastDay: 'Siku ya mwisho',
   held: 'Ayari inashikilia hadi gari lirudi',

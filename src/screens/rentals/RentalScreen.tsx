@@ -12,6 +12,7 @@ import { Screen } from '../../components/common/Screen';
 import { ConditionSection } from '../../components/rentals/ConditionSection';
 import { PartyCard } from '../../components/rentals/PartyCard';
 import { RentalCommandButton } from '../../components/rentals/RentalCommandButton';
+import { RentalPayment } from '../../components/rentals/RentalPayment';
 import { RentalSafetyPanel } from '../../components/rentals/RentalSafetyPanel';
 import { RentalStatusCard } from '../../components/rentals/RentalStatusCard';
 import { RentalTerms } from '../../components/rentals/RentalTerms';
@@ -51,7 +52,7 @@ function RentalDetail({ rental, loadable }: { rental: Rental; loadable: Loadable
       return <RentalCommandButton key="handover" name="confirmHandover" view={view} />;
     if (actions.claimReturn) return <RentalCommandButton name="claimReturn" view={view} />;
     if (actions.confirmReturn) return <RentalCommandButton name="returnRental" view={view} />;
-    if (actions.rate)
+    if (actions.rate && !view.isOtherPartyDeleted)
       return (
         <Button
           icon="star-outline"
@@ -80,9 +81,10 @@ function RentalDetail({ rental, loadable }: { rental: Rental; loadable: Loadable
         <Callout tone="warning" message={t('returnDenied')} />
       )}
       <RentalTerms rental={rental} />
-      <PartyCard person={otherParty} party={getOtherRole(role)} />
       {isBookedRental(rental) && <RentalSafetyPanel rental={rental} />}
       <ConditionSection view={view} />
+      <PartyCard person={otherParty} party={getOtherRole(role)} />
+      <RentalPayment rental={rental} />
       <CarRules rules={rental.car.rules} />
       {isLiveRental(rental) && <InsuranceNote reader={role} />}
       {actions.cancel && <RentalCommandButton name="cancelRental" view={view} />}
