@@ -181,7 +181,7 @@ describe('notifyRouteAlerts', () => {
 
   test.each(['passenger', 'driver'])('ignores an alert after a block by the %s', async (role) => {
     const [blocker, blocked] = role === 'driver' ? [driver, user] : [user, driver];
-    await server.db.doc(`blockLists/${blocker.id}`).set({ blocked_ids: [blocked.id] });
+    await server.call(blocker.id, 'blockUser', { user_id: blocked.id });
     await createAlert(server, user.id);
     await publishRide();
     expect(await listAlertNotices()).toEqual([]);

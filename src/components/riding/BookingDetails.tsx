@@ -1,16 +1,14 @@
 import { getBookingActions } from '@ayari/domain/rides/actions';
 import type { Booking } from '@ayari/domain/rides/documents';
 import { getBookingStatus } from '@ayari/domain/rides/lifecycle';
+import { applyDelay } from '@ayari/domain/rides/schedule';
 import { getRebookingSearch } from '@ayari/domain/search/rebooking';
-import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
 import { useTripCard } from '../../hooks/riding/useBooking';
-import { useTripText } from '../../hooks/riding/useTripText';
 import { useNow } from '../../hooks/useNow';
 import { CodeBox } from '../common/CodeBox';
 import { LoadableView } from '../common/LoadableView';
 import { Section } from '../common/Section';
-import { SafetyPanel } from '../safety/SafetyPanel';
 import { BookingStatusCard } from './BookingStatusCard';
 import { BookingTripCard } from './BookingTripCard';
 import { BorderNotice } from './BorderNotice';
@@ -18,22 +16,29 @@ import { CancelBookingButton } from './CancelBookingButton';
 import { DriverCard } from './DriverCard';
 import { PaymentCard } from './PaymentCard';
 import { RebookingSection } from './RebookingSection';
+import { TripSafetyPanel } from './TripSafetyPanel';
 
 export function BookingDetails({ booking }: { booking: Booking }) {
   const { t } = useTranslation('booking');
   const nowMs = useNow();
   const tripCard = useTripCard(booking);
   const plate = tripCard.data?.plate;
-  const tripText = useTripText(booking, plate);
   const status = getBookingStatus(booking, nowMs);
   const rebookingSearch = getRebookingSearch(booking, nowMs);
   const awaitsBoarding = status === 'accepted' && booking.boarded_at === null;
   // A driver can mark the ride complete while the passenger is still in the car.
   const mayBeTravelling = status === 'accepted' || (status === 'completed' && !booking.is_settled);
+  const hasStarted =
+    !awaitsBoarding || nowMs >= applyDelay(booking.board_at, booking.delay_minutes);
+  // The key keeps an open SOS sheet mounted when the panel moves to the top.
+  const safetyPanel = mayBeTravelling && (
+    <TripSafetyPanel key="safety" booking={booking} plate={plate} />
+  );
 
   return (
     <>
       <BookingStatusCard booking={booking} />
+      {hasStarted && safetyPanel}
       {rebookingSearch ? (
         <>
           <RebookingSection {...rebookingSearch} excludedRideId={booking.ride_id} />
@@ -59,9 +64,7 @@ export function BookingDetails({ booking }: { booking: Booking }) {
       )}
       <DriverCard driver={booking.driver} car={booking.car} plate={plate} />
       {awaitsBoarding && booking.crosses_border && <BorderNotice />}
-      {mayBeTravelling && (
-        <SafetyPanel country={getTown(booking.from_town_id).country} tripText={tripText} />
-      )}
+      {!hasStarted && safetyPanel}
       <PaymentCard booking={booking} />
       {getBookingActions(booking, 'passenger', nowMs).cancel && (
         <CancelBookingButton booking={booking} />

@@ -20,16 +20,10 @@ export function DriverCard({ driver, car, plate, notes }: DriverCardProps) {
   const navigation = useAppNavigation();
   const isCurrentUser = useCurrentUser().id === driver.id;
   const isDeleted = driver.display_name === '';
+  const openProfile = () => navigation.navigate('PublicProfile', { userId: driver.id });
   return (
     <Card>
-      {isDeleted ? (
-        <Text tone="secondary">{t('deletedAccount')}</Text>
-      ) : (
-        <PersonRow
-          person={driver}
-          onPress={() => navigation.navigate('PublicProfile', { userId: driver.id })}
-        />
-      )}
+      <PersonRow person={driver} onPress={isDeleted ? undefined : openProfile} />
       <Divider />
       <Stack gap="sm">
         <DetailRow label={t('detail.car')} value={car.description} />

@@ -2,6 +2,7 @@ import { listNearbyDates } from '@ayari/domain/rides/search';
 import { getSearchDateRange, type SearchCriteria } from '@ayari/domain/search/criteria';
 import { useTranslation } from 'react-i18next';
 import { useSuggestedRides } from '../../hooks/riding/useRideMatches';
+import { useSearchAlert } from '../../hooks/riding/useRouteAlerts';
 import { useNow } from '../../hooks/useNow';
 import { Divider } from '../common/Divider';
 import { EmptyState } from '../common/EmptyState';
@@ -17,12 +18,14 @@ export function NoRides({ criteria }: { criteria: SearchCriteria }) {
   const nearbyRides = useSuggestedRides(criteria, listNearbyDates(criteria.date, today));
   const hasNearbyRides = Boolean(nearbyRides.data?.length) || nearbyRides.hasMore;
   const isPast = criteria.date < today;
+  const hasAlert = useSearchAlert(criteria).isActive;
+  const message = t(isPast ? 'results.pastMessage' : 'results.emptyMessage');
   return (
     <Stack gap="none">
       <EmptyState
         icon="road-variant"
         title={t('results.emptyTitle')}
-        message={t(isPast ? 'results.pastMessage' : 'results.emptyMessage')}
+        message={hasAlert ? undefined : message}
       >
         {!isPast && <RouteAlertButton key={criteria.date} criteria={criteria} />}
       </EmptyState>

@@ -39,7 +39,8 @@ export function RideFooter({ ride, segment, onBook }: RideFooterProps) {
     return <Button label={t('detail.manage')} onPress={openRide} />;
   }
   if (ownBooking) {
-    const openBooking = () => navigation.navigate('Booking', { bookingId: ownBooking.id });
+    const openBooking = () =>
+      navigation.navigate('Booking', { bookingId: ownBooking.id }, { pop: true });
     return (
       <PriceBar
         ride={ride}

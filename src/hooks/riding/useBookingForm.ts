@@ -2,6 +2,7 @@ import type { Ride, Segment } from '@ayari/domain/rides/documents';
 import { getBookingAmount } from '@ayari/domain/rides/pricing';
 import { getStop } from '@ayari/domain/rides/route';
 import { needsCompanionConfirmation } from '@ayari/domain/rides/womenOnly';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../useCommand';
@@ -42,7 +43,9 @@ export function useBookingForm({ ride, segment, initialSeatCount, onBooked }: Bo
       currency: ride.currency,
       companions_confirmed: areCompanionsConfirmed,
     });
-    if (result.ok) onBooked(result.output.booking_id);
+    if (!result.ok) return;
+    void notificationAsync(NotificationFeedbackType.Success);
+    onBooked(result.output.booking_id);
   }
 
   return {

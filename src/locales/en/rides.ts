@@ -4,7 +4,6 @@ export const rides = {
   seatsLeft_other: '{{count}} seats left',
   noSeatsLeft: 'No seats left',
   travelTime: 'About {{duration}}',
-  deletedAccount: 'Deleted account',
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

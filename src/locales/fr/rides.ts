@@ -7,7 +7,6 @@ export const rides: Translation<typeof english> = {
   seatsLeft_other: '{{count}} places libres',
   noSeatsLeft: 'Plus de place',
   travelTime: 'Environ {{duration}}',
-  deletedAccount: 'Compte supprimé',
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

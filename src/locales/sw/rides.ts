@@ -7,7 +7,6 @@ export const rides: Translation<typeof english> = {
   seatsLeft_other: 'Viti {{count}} wazi',
   noSeatsLeft: 'Hakuna kiti',
   travelTime: 'Takriban {{duration}}',
-  deletedAccount: 'Akaunti iliyofutwa',
   duration: {
     minutes: 'dak {{minutes}}',
     hours: 'saa {{hours}}',

@@ -27,7 +27,7 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-async function selectTown(page: Page, label: string, townName: string): Promise<void> {
+export async function selectTown(page: Page, label: string, townName: string): Promise<void> {
   await pressButton(page, new RegExp(`^${label}, `));
   const picker = page.getByRole('dialog', { name: label });
   await picker.locator('input').fill(townName);
