@@ -33,6 +33,26 @@ export interface Report {
   created_at: number;
 }
 
+/** moderatorActions/{id}: the fields that a moderator typed, and the outcome that the server adds. */
+export interface ModeratorAction {
+  id: string;
+  [typedField: string]: unknown;
+  /** `running` while the cancellations that follow a gender correction are in progress. */
+  status?: 'running' | 'done' | 'failed';
+  result?: string;
+  /** The input that `status` answers. A failed action runs again only after its input changes. */
+  processed_input?: string;
+  processed_at?: number;
+}
+
+/** suspensions/{uid}: exists while a user has been notified of a suspension that still applies. */
+export interface Suspension {
+  id: string;
+  created_at: number;
+}
+
 export interface ModerationCollections {
   reports: Report;
+  moderatorActions: ModeratorAction;
+  suspensions: Suspension;
 }
