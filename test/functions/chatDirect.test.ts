@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { openTripConversation } from '../../functions/src/chat/tripConversation';
 import { runTransaction } from '../../functions/src/core/transaction';
 import { consumeDailyQuota } from '../../functions/src/core/usage';
-import { createChatUsers, createDirectChat, storeBlock } from '../support/chat';
+import { createChatUsers, createDirectChat, blockUser } from '../support/chat';
 import { BOOKING_TRIP } from '../support/chatDocuments';
 import { createTestServer } from '../support/testServer';
 
@@ -53,7 +53,7 @@ describe('openDirectChat', () => {
 
   test('a blocking, a suspended and a missing user give the same refusal', async () => {
     const { server, amina, tunde } = await setUpUsers();
-    await storeBlock(server, tunde, amina);
+    await blockUser(server, tunde, amina);
     const suspended = await server.createUser({ status: 'suspended' });
     for (const user_id of [tunde.id, suspended.id, 'missing']) {
       await expect(server.call(amina.id, 'openDirectChat', { user_id })).rejects.toMatchObject({
@@ -66,7 +66,7 @@ describe('openDirectChat', () => {
   test('an existing conversation still opens for a blocked person', async () => {
     const { server, amina, tunde } = await setUpUsers();
     const chat = await createDirectChat(server, amina, tunde);
-    await storeBlock(server, tunde, amina);
+    await blockUser(server, tunde, amina);
     expect((await createDirectChat(server, amina, tunde)).id).toBe(chat.id);
   });
 

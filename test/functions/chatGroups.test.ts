@@ -2,7 +2,7 @@ import { LIMITS } from '@ayari/domain/limits';
 import { describe, expect, test } from 'vitest';
 
 import { runTransaction } from '../../functions/src/core/transaction';
-import { createChatUsers, createDirectChat, createGroupChat, storeBlock } from '../support/chat';
+import { createChatUsers, createDirectChat, createGroupChat, blockUser } from '../support/chat';
 import { createTestServer } from '../support/testServer';
 import { buildUser } from '../support/users';
 
@@ -70,7 +70,7 @@ describe('the admin', () => {
   test('cannot add someone across a block', async () => {
     const { server, conversation_id, amina } = await setUpGroup();
     const blocker = await server.createUser();
-    await storeBlock(server, blocker, amina);
+    await blockUser(server, blocker, amina);
     await expect(
       server.call(amina.id, 'addGroupMembers', { conversation_id, user_ids: [blocker.id] }),
     ).rejects.toMatchObject({ code: 'unavailable' });

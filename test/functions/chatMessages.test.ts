@@ -2,7 +2,7 @@ import { getPhotoId } from '@ayari/domain/photos/photoUrl';
 import { describe, expect, test } from 'vitest';
 
 import { markRead } from '../../dev/samples/chatWrites';
-import { createChatUsers, createDirectChat, createGroupChat, storeBlock } from '../support/chat';
+import { createChatUsers, createDirectChat, createGroupChat, blockUser } from '../support/chat';
 import { uploadTestPhoto } from '../support/photos';
 import { createTestServer } from '../support/testServer';
 
@@ -83,7 +83,7 @@ describe('a new message', () => {
   test('in a group skips a member who has blocked the sender', async () => {
     const { server, amina, tunde, ngozi } = await setUpDirectChat();
     const group = await createGroupChat(server, amina, [tunde, ngozi]);
-    await storeBlock(server, amina, tunde);
+    await blockUser(server, amina, tunde);
     const expected = await group.findMembership(amina);
     await group.postMessage(tunde, { text: 'Anyone there?' });
     expect(await group.findMembership(amina)).toEqual(expected);

@@ -21,7 +21,7 @@ import {
   createMessageIfAbsent,
   updateReadMarker,
 } from '../../src/services/queries/chat';
-import { createChatUsers, createDirectChat, createGroupChat, storeBlock } from '../support/chat';
+import { createChatUsers, createDirectChat, createGroupChat, blockUser } from '../support/chat';
 import { uploadTestPhoto } from '../support/photos';
 import { setUpRules } from '../support/rules';
 
@@ -99,7 +99,7 @@ describe('sending', () => {
 
   test('a block refuses both sides of a direct conversation', async () => {
     const { chat, amina, tunde } = await setUpDirectChat();
-    await storeBlock(server, tunde, amina);
+    await blockUser(server, tunde, amina);
     await assertFails(writeMessage(chat, amina));
     await assertFails(writeMessage(chat, tunde));
   });
@@ -107,7 +107,7 @@ describe('sending', () => {
   test('a block does not refuse a message to a shared group', async () => {
     const { amina, tunde } = await createChatUsers(server);
     const group = await createGroupChat(server, amina, [tunde]);
-    await storeBlock(server, tunde, amina);
+    await blockUser(server, tunde, amina);
     await assertSucceeds(writeMessage(group, amina));
   });
 

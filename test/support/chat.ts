@@ -46,6 +46,6 @@ export async function createGroupChat(
   return bindConversation(server, conversation_id);
 }
 
-export async function storeBlock(server: ServerHelpers, blocker: User, blocked: User) {
-  await server.db.doc(`blockLists/${blocker.id}`).set({ blocked_ids: [blocked.id] });
+export function blockUser(server: ServerHelpers, blocker: User, blocked: User) {
+  return server.call(blocker.id, 'blockUser', { user_id: blocked.id });
 }
