@@ -1,3 +1,4 @@
+import { useTrustedContacts } from '../hooks/safety/useTrustedContacts';
 import { usePassengerListPrefetch } from '../hooks/driving/usePassengerListPrefetch';
 import { useBoardingCodeDelivery } from '../hooks/driving/useBoardingCodeDelivery';
 import { useSavedRentals } from '../hooks/rentals/useSavedRentals';
@@ -15,5 +16,6 @@ export function ActiveSessionEffects() {
   useSavedRentals();
   useBoardingCodeDelivery();
   usePassengerListPrefetch();
+  useTrustedContacts();
   return null;
 }
