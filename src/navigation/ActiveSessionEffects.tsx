@@ -1,3 +1,4 @@
+import { usePushBanners } from '../hooks/notices/usePushBanners';
 import { useTrustedContacts } from '../hooks/safety/useTrustedContacts';
 import { usePassengerListPrefetch } from '../hooks/driving/usePassengerListPrefetch';
 import { useBoardingCodeDelivery } from '../hooks/driving/useBoardingCodeDelivery';
@@ -17,5 +18,6 @@ export function ActiveSessionEffects() {
   useBoardingCodeDelivery();
   usePassengerListPrefetch();
   useTrustedContacts();
+  usePushBanners();
   return null;
 }
