@@ -2,22 +2,12 @@ import type { User } from '@ayari/domain/accounts/documents';
 import type { Notice } from '@ayari/domain/notices/documents';
 import { NOTICE_DEFINITIONS } from '@ayari/domain/notices/kinds';
 import { renderNotice } from '@ayari/domain/notices/renderNotice';
+import { simplifyForSms } from '@ayari/domain/safety/smsText';
 import { DAY_MS } from '@ayari/domain/time/durations';
 import type { Ports } from '../ports';
 import type { Transaction } from './transaction';
 
 const NOTICE_LIFETIME_MS = 90 * DAY_MS;
-
-/** One character outside the GSM alphabet cuts an SMS segment from 160 characters to 70. */
-function toSmsText(body: string): string {
-  const text = body
-    .replaceAll('→', '-')
-    .replaceAll('’', "'")
-    .replaceAll('₦', 'N')
-    .replaceAll('₵', 'C')
-    .replace(/[\u00a0\u202f]/g, ' ');
-  return `Ayari: ${text}`;
-}
 
 async function sendPush({ pushNotifier }: Ports, user: User, notice: Notice): Promise<void> {
   await pushNotifier?.notify(user.id, {
@@ -29,7 +19,8 @@ async function sendPush({ pushNotifier }: Ports, user: User, notice: Notice): Pr
 async function sendSms({ smsSender }: Ports, user: User, notice: Notice): Promise<void> {
   if (!NOTICE_DEFINITIONS[notice.kind].sendsSms || !user.sms_notices || !user.verified_phone)
     return;
-  await smsSender?.send(user.verified_phone, toSmsText(renderNotice(notice, user.language).body));
+  const { body } = renderNotice(notice, user.language);
+  await smsSender?.send(user.verified_phone, `Ayari: ${simplifyForSms(body)}`);
 }
 
 /** Adds a notice to the user's inbox. Push and SMS follow the commit. */
