@@ -8,7 +8,8 @@ const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription:
       'Ayari uses the camera when you take a photo for your profile, a car or a chat.',
-    NSLocationWhenInUseUsageDescription: 'Ayari uses your location to suggest the nearest town.',
+    NSLocationWhenInUseUsageDescription:
+      'Ayari uses your location to suggest the nearest town, and to put your position in an SOS text that you send.',
     NSPhotoLibraryUsageDescription:
       'Ayari uses the photos you choose for your profile, your cars and your chats.',
   },
@@ -16,13 +17,14 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription:
       'Ayari utilise l’appareil photo quand vous prenez une photo pour votre profil, une voiture ou une discussion.',
     NSLocationWhenInUseUsageDescription:
-      'Ayari utilise votre position pour proposer la ville la plus proche.',
+      'Ayari utilise votre position pour proposer la ville la plus proche et pour l’indiquer dans un SMS de SOS que vous envoyez.',
     NSPhotoLibraryUsageDescription:
       'Ayari utilise les photos que vous choisissez pour votre profil, vos voitures et vos discussions.',
   },
   sw: {
     NSCameraUsageDescription: 'Ayari hutumia kamera unapopiga picha ya wasifu, gari au mazungumzo.',
-    NSLocationWhenInUseUsageDescription: 'Ayari hutumia mahali ulipo kupendekeza mji ulio karibu.',
+    NSLocationWhenInUseUsageDescription:
+      'Ayari hutumia mahali ulipo kupendekeza mji ulio karibu, na kupataja kwenye SMS ya SOS unayotuma.',
     NSPhotoLibraryUsageDescription:
       'Ayari hutumia picha unazochagua kwa wasifu wako, magari yako na mazungumzo yako.',
   },
@@ -56,11 +58,8 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
-    // Libraries and Expo's template add these. An approximate location finds the nearest town.
-    blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    // Expo's template adds this permission, which the app does not use.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
   plugins: [

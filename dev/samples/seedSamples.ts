@@ -14,10 +14,11 @@ import { seedCars } from './cars';
 import { seedChats } from './chats';
 import { SAMPLE_PEOPLE, type SamplePerson, type SampleUsers } from './people';
 import { seedRides } from './rides';
+import { seedSafety } from './safety';
 import { seedWallets } from './wallets';
 
 const ACCOUNT_AGE_MS = 180 * DAY_MS;
-const SEEDERS = [seedWallets, seedCars, seedRides, seedAlerts, seedChats];
+const SEEDERS = [seedWallets, seedCars, seedRides, seedAlerts, seedChats, seedSafety];
 
 async function signUpPerson(server: LocalServer, person: SamplePerson): Promise<User> {
   const { phone, language } = person;
