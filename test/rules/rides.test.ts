@@ -8,6 +8,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   buildBookingRequestsQuery,
+  buildPaidCancellationsQuery,
   buildPastBookingsQuery,
   buildPastRidesQuery,
   buildRideBookingsQuery,
@@ -134,6 +135,17 @@ describe('trip lists', () => {
   test('a driver lists the requests to answer', async () => {
     const { driver, booking } = await setUpRequest(server);
     expect(await listIds(driver.id, buildBookingRequestsQuery, driver.id)).toEqual([booking.id]);
+  });
+
+  test('only the driver lists the paid cancellations of a ride', async () => {
+    const { driver, passenger, ride, booking } = await setUpAcceptedBooking(server);
+    await server.call(passenger.id, 'cancelBooking', {
+      booking_id: booking.id,
+      refund_amount: 1000,
+    });
+    const arg = { rideId: ride.id, uid: driver.id, role: 'driver' } as const;
+    expect(await listIds(driver.id, buildPaidCancellationsQuery, arg)).toEqual([booking.id]);
+    await assertFails(listIds('stranger', buildPaidCancellationsQuery, arg));
   });
 
   test.each(['driver', 'passenger'] as const)(

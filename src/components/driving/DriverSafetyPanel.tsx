@@ -1,10 +1,9 @@
 import type { Booking, Ride, RideStop } from '@ayari/domain/rides/documents';
-import { getStop } from '@ayari/domain/rides/route';
+import { getStop, listRouteCountries } from '@ayari/domain/rides/route';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
 import { delayStop, formatRoute } from '../../hooks/riding/useTripFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
 import { useResource } from '../../hooks/useResource';
 import { rideManifestResource } from '../../redux/api/rides';
 import { SafetyPanel } from '../safety/SafetyPanel';
@@ -13,7 +12,6 @@ import { SafetyPanel } from '../safety/SafetyPanel';
 export function DriverSafetyPanel({ ride, bookings }: { ride: Ride; bookings: Booking[] }) {
   const { t } = useTranslation('trips');
   const { formatDateTime } = useFormatters();
-  const nowMs = useNow();
   const names = bookings
     .filter((booking) => booking.status === 'accepted')
     .map((booking) => booking.passenger.display_name);
@@ -23,7 +21,6 @@ export function DriverSafetyPanel({ ride, bookings }: { ride: Ride; bookings: Bo
   const stops = ride.itinerary.map((stop) => delayStop(stop, ride.delay_minutes));
   const origin = getStop(stops, 0);
   const destination = getStop(stops, -1);
-  const lastPassedStop = stops.filter((stop) => stop.stop_at <= nowMs).at(-1) ?? origin;
   const formatTime = (stop: RideStop) =>
     formatDateTime(stop.stop_at, getTown(stop.town_id).time_zone);
   const tripText = t('tripText', {
@@ -33,5 +30,11 @@ export function DriverSafetyPanel({ ride, bookings }: { ride: Ride; bookings: Bo
     car: [ride.car.description, ride.car.colour, plate].filter(Boolean).join(', '),
     names: names.join(', '),
   });
-  return <SafetyPanel country={getTown(lastPassedStop.town_id).country} tripText={tripText} />;
+  return (
+    <SafetyPanel
+      country={getTown(origin.town_id).country}
+      routeCountries={listRouteCountries(ride.stops)}
+      tripText={tripText}
+    />
+  );
 }

@@ -75,11 +75,11 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
       <LoadableView loadable={bookings}>
         {(data) => <PassengerSections ride={ride} bookings={data} />}
       </LoadableView>
-      {actions.reportDelay && nowMs >= ride.depart_at - DELAY_WINDOW_MS && (
-        <DelayPills ride={ride} />
-      )}
       {LIVE_RIDE_STATUSES.includes(ride.status) && (
         <DriverSafetyPanel ride={ride} bookings={bookings.data ?? []} />
+      )}
+      {actions.reportDelay && nowMs >= ride.depart_at - DELAY_WINDOW_MS && (
+        <DelayPills ride={ride} />
       )}
       <EarningsCard ride={ride} bookings={bookings.data ?? []} />
       <Section title={t('itinerary')}>
