@@ -23,9 +23,10 @@ export function getHistoryState(
   pendingDebits: Operation[],
 ): RowState {
   if (row.status !== 'succeeded') return row.status;
-  const isUndone = rows.some(
-    (other) => other.ref_id === row.ref_id && other.amount === -row.amount,
-  );
+  const netAmount = rows
+    .filter((other) => other.ref_id === row.ref_id && other.status === 'succeeded')
+    .reduce((total, other) => total + other.amount, 0);
+  const isUndone = netAmount === 0;
   if (row.type === 'topup') return isUndone ? 'reversed' : 'succeeded';
   if (!isProviderDebit(row)) return 'succeeded';
   if (isUndone) return 'failed';

@@ -111,6 +111,11 @@ describe('the state of a row', () => {
     expect(getHistoryState(debit, [{ ...refund, amount: 100 }, debit], [])).toBe('succeeded');
   });
 
+  test('is failed for a debit that was refunded in two parts', () => {
+    const part = { ...refund, amount: 100 };
+    expect(getHistoryState(debit, [part, part, debit], [])).toBe('failed');
+  });
+
   test('is succeeded for the payment of a cancelled booking', () => {
     const payment = { ...debit, type: 'payment' };
     expect(getHistoryState(payment, [refund, payment], [])).toBe('succeeded');

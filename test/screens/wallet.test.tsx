@@ -70,6 +70,15 @@ describe('Wallet', () => {
     expect(screen.queryByText('₦0')).toBeNull();
   });
 
+  test('marks a debit whose withdrawal is pending', async () => {
+    const subject = { kind: 'withdrawal', target: user.phone };
+    await renderWallet({
+      ...buildRow({ type: 'withdrawal', amount: -1000, subject }),
+      'withdrawals/operation': { ...OPERATION, ...subject, status: 'pending' },
+    });
+    expect(screen.getByRole('button', { name: /^Withdrawal.*Pending$/ })).toBeOnTheScreen();
+  });
+
   test('can be read by a suspended user, down to the receipt', async () => {
     const documents = buildRow({ type: 'payment', amount: -38_000, subject: TRIP });
     await renderScreen('WalletHistory', undefined, {

@@ -4,10 +4,11 @@ import type { Currency } from '@ayari/domain/money/currencies';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAvailableAmount } from '../../hooks/wallet/useAvailableAmount';
-import { ChoicePills } from '../common/ChoicePills';
+import { FieldFrame } from '../common/FieldFrame';
 import { Stack } from '../common/Stack';
 import { AmountField } from '../fields/AmountField';
 import type { FieldBinding } from '../forms/FormField';
+import { PresetGrid } from './PresetGrid';
 
 interface AmountPickerProps extends FieldBinding<string> {
   currency: Currency;
@@ -26,18 +27,26 @@ export function AmountPicker({ currency, presets, isFixed = false, ...field }: A
       ? undefined
       : t('available', { amount: formatAmount(availableAmount, currency) });
   const parsed = parseAmount(field.value, currency);
-  const pillProps = {
-    options: presets.map((value) => ({ value, label: formatAmount(value, currency) })),
-    value: parsed.ok ? parsed.value : null,
-    onChange: (amount: number) => field.onChange(formatAmountInput(amount, currency)),
-  };
+  const presetGrid = (
+    <PresetGrid
+      presets={presets}
+      currency={currency}
+      value={parsed.ok ? parsed.value : null}
+      onChange={(amount) => field.onChange(formatAmountInput(amount, currency))}
+    />
+  );
 
-  if (isFixed)
-    return <ChoicePills label={t('amount')} hint={hint} error={field.error} {...pillProps} />;
+  if (isFixed) {
+    return (
+      <FieldFrame label={t('amount')} hint={hint} error={field.error}>
+        {presetGrid}
+      </FieldFrame>
+    );
+  }
   return (
     <Stack>
       <AmountField label={t('amount')} hint={hint} currency={currency} {...field} />
-      {presets.length > 0 && <ChoicePills hideLabel label={t('presets')} {...pillProps} />}
+      {presets.length > 0 && presetGrid}
     </Stack>
   );
 }

@@ -92,6 +92,6 @@ export function HistoryRow({ row, state, timeZone, onPress }: HistoryRowProps) {
 
 const styles = StyleSheet.create({
   // The amount moves to its own line when it would leave the description less than this basis.
-  description: { flexGrow: 1, flexBasis: 110 },
+  description: { flexGrow: 1, flexBasis: 90 },
   failedAmount: { textDecorationLine: 'line-through' },
 });

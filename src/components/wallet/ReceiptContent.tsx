@@ -18,7 +18,7 @@ function getExplanationKey({ row, state }: Receipt) {
 
 export function ReceiptContent({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation('wallet');
-  const { formatSignedAmount } = useFormatters();
+  const { formatAmount } = useFormatters();
   const { getTitle } = useRowText();
   const details = useReceiptDetails(receipt);
   const { row, state, operation } = receipt;
@@ -26,7 +26,7 @@ export function ReceiptContent({ receipt }: { receipt: Receipt }) {
     <>
       <PaymentSummary
         state={state}
-        amountText={formatSignedAmount(row.amount, row.currency)}
+        amountText={formatAmount(Math.abs(row.amount), row.currency)}
         description={getTitle(row)}
       />
       {state !== 'succeeded' && <Callout message={t(getExplanationKey(receipt))} />}

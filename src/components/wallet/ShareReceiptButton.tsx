@@ -13,12 +13,12 @@ export function ShareReceiptButton({ receipt }: { receipt: Receipt }) {
   const { getTitle } = useRowText();
   const shareText = useShareText();
   const details = useReceiptDetails(receipt);
-  const { row, state, operation } = receipt;
+  const { row, operation } = receipt;
   const tokens = operation?.kind === 'electricity' ? listFormattedTokens(operation) : [];
   const lines = [
     t('receipt.shareTitle'),
     getTitle(row),
-    `${formatAmount(Math.abs(row.amount), row.currency)} (${t(`state.${state}`)})`,
+    formatAmount(Math.abs(row.amount), row.currency),
     ...tokens.map((token) => `${t('receipt.token')}: ${token}`),
     ...details.map(({ label, value }) => `${label}: ${value}`),
   ];

@@ -1,5 +1,6 @@
 import { formatDayAndMonth } from '@ayari/domain/time/formatDates';
 import { getLocalDate, getLocalTime } from '@ayari/domain/time/zonedTime';
+import { findOperationKey } from '@ayari/domain/wallet/operations';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../useLanguage';
 import { useHomeTimeZone } from './useHomeTimeZone';
@@ -27,7 +28,10 @@ export function useReceiptDetails({ row, operation }: Receipt): { label: string;
       label: t('receipt.date'),
       value: `${formatDayAndMonth(date, language)} ${year}, ${getLocalTime(row.created_at, timeZone)}`,
     },
-    { label: t('receipt.reference'), value: row.ref_id },
+    {
+      label: t('receipt.reference'),
+      value: findOperationKey(row) ? operation?.reference : row.ref_id,
+    },
   ];
   return details.flatMap(({ label, value }) => (value ? { label, value } : []));
 }

@@ -1,6 +1,7 @@
 import type { Currency } from '@ayari/domain/money/currencies';
 import { getOperationState } from '@ayari/domain/wallet/history';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { operationResource } from '../../redux/api/wallet';
 import { useCommand } from '../useCommand';
 import { useResource } from '../useResource';
@@ -16,6 +17,7 @@ export function useTopUp() {
   );
 
   async function startTopUp(amount: number, currency: Currency) {
+    Keyboard.dismiss();
     const result = await command.run({ amount, currency });
     if (!result.ok) return;
     setId(result.output.operation_id);

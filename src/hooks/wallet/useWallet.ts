@@ -15,9 +15,12 @@ export function useWallet() {
   const pendingWithdrawals = useResource(pendingDebitsResource, { uid, collection: 'withdrawals' });
   const pendingDebits = [...(pendingRecharges.data ?? []), ...(pendingWithdrawals.data ?? [])];
 
+  // Without both lists a pending debit would look delivered, so the history waits for them.
+  const missingList = [history, pendingRecharges, pendingWithdrawals].find(({ data }) => !data);
+
   return {
     balances,
-    history,
+    history: missingList ? { ...missingList, data: undefined } : history,
     electricity,
     getRowState: (row: WalletTx) => getHistoryState(row, history.data ?? [], pendingDebits),
   };

@@ -13,7 +13,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
     <Screen
       title={t('receipt.title')}
       syncedAtMs={receipt.syncedAtMs}
-      footer={receipt.data && <ShareReceiptButton receipt={receipt.data} />}
+      footer={receipt.data?.state === 'succeeded' && <ShareReceiptButton receipt={receipt.data} />}
     >
       <LoadableView loadable={receipt}>{(data) => <ReceiptContent receipt={data} />}</LoadableView>
     </Screen>

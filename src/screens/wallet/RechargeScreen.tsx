@@ -1,6 +1,7 @@
 import { RECHARGE_KINDS } from '@ayari/domain/wallet/documents';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 import { CommandButton } from '../../components/common/CommandButton';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
@@ -17,8 +18,16 @@ export function RechargeScreen({ navigation }: ScreenProps<'Recharge'>) {
   const recharge = useRechargeForm();
   const lookUpMeter = useCommand('lookUpMeter');
   const [review, setReview] = useState<RechargeReview | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** The amount is the last field; the others fit on the first screenful. */
+  function scrollToError(fieldNames: string[]) {
+    if (fieldNames.every((name) => name === 'amount')) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
+  }
 
   async function reviewOrder(order: RechargeOrder) {
+    Keyboard.dismiss();
     const { product, country, target } = order;
     if (product.kind === 'airtime') {
       setReview({ ...order, customerName: null });
@@ -30,7 +39,12 @@ export function RechargeScreen({ navigation }: ScreenProps<'Recharge'>) {
     } else if (result.failure.code === 'unknown_meter') {
       lookUpMeter.clearFailure();
       recharge.form.setError('electricity', { message: getFailureText(result.failure) });
+      scrollToError(['electricity']);
     }
+  }
+
+  function submitForm() {
+    void recharge.form.handleSubmit(reviewOrder, (errors) => scrollToError(Object.keys(errors)))();
   }
 
   function finishReview(walletTxId: string | null) {
@@ -41,12 +55,13 @@ export function RechargeScreen({ navigation }: ScreenProps<'Recharge'>) {
   return (
     <Screen
       title={t('recharge.title')}
+      scrollRef={scrollRef}
       footer={
         <CommandButton
           command={lookUpMeter}
           label={t('common:continue')}
           disabled={!recharge.products.data?.length}
-          onPress={recharge.form.handleSubmit(reviewOrder)}
+          onPress={submitForm}
         />
       }
     >
