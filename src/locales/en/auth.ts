@@ -72,9 +72,7 @@ export const auth = {
       'You can’t book, offer, chat or pay for now. Upcoming trips and rentals were cancelled. The money in your wallet is still yours.',
     reason: 'Reason',
     noReason: 'No reason was recorded. Ask us for it.',
-    contact: 'Ask for a review',
     reference: 'Account reference: {{id}}',
-    noMailApp: 'No mail app opened. Write to {{email}}.',
     wallet: 'See my wallet',
   },
   deletion: {

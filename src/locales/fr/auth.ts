@@ -76,9 +76,7 @@ export const auth: Translation<typeof english> = {
       'Vous ne pouvez plus réserver, proposer, discuter ni payer pour le moment. Vos trajets et locations à venir ont été annulés. L’argent de votre portefeuille reste à vous.',
     reason: 'Motif',
     noReason: 'Aucun motif n’a été indiqué. Demandez-le-nous.',
-    contact: 'Demander un réexamen',
     reference: 'Référence du compte : {{id}}',
-    noMailApp: 'Aucune messagerie ne s’est ouverte. Écrivez à {{email}}.',
     wallet: 'Voir mon portefeuille',
   },
   deletion: {

@@ -75,9 +75,7 @@ export const auth: Translation<typeof english> = {
       'Kwa sasa huwezi kuweka nafasi, kutoa safari, kupiga gumzo wala kulipa. Safari na ukodishaji ujao umeghairiwa. Pesa za pochi yako bado ni zako.',
     reason: 'Sababu',
     noReason: 'Hakuna sababu iliyoandikwa. Tuulize.',
-    contact: 'Omba ukaguzi upya',
     reference: 'Kumbukumbu ya akaunti: {{id}}',
-    noMailApp: 'Programu ya barua pepe haikufunguka. Andika kwa {{email}}.',
     wallet: 'Angalia pochi yangu',
   },
   deletion: {

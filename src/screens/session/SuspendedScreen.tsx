@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { LoadingState } from '../../components/common/LoadingState';
@@ -9,11 +8,10 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { StatusCard } from '../../components/common/StatusCard';
 import { Text } from '../../components/common/Text';
+import { SupportContact } from '../../components/legal/SupportContact';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useToast } from '../../hooks/useToast';
 import { signOutUser } from '../../services/auth';
-import { getSetup } from '../../services/setup';
 import type { ScreenProps } from '../../types/navigation';
 
 /** Ends the session of a deleted account, on each phone where it is open. */
@@ -30,15 +28,6 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
   const { t } = useTranslation('auth');
   const user = useCurrentUser();
   const { signOut, isSigningOut } = useSignOut();
-  const showToast = useToast();
-  const email = getSetup().config.supportEmail;
-  const reference = t('suspended.reference', { id: user.id });
-
-  function composeEmail() {
-    Linking.openURL(`mailto:${email}?subject=${encodeURIComponent(reference)}`).catch(() =>
-      showToast({ tone: 'warning', message: t('suspended.noMailApp', { email }) }),
-    );
-  }
 
   if (user.deleted_at) return <DeletedAccountScreen />;
 
@@ -56,17 +45,17 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
         </Text>
         <Text>{user.suspension_reason || t('suspended.noReason')}</Text>
       </Card>
+      <SupportContact />
       <MenuGroup>
-        <MenuRow
-          icon="email-outline"
-          label={t('suspended.contact')}
-          description={email}
-          onPress={composeEmail}
-        />
         <MenuRow
           icon="wallet-outline"
           label={t('suspended.wallet')}
           onPress={() => navigation.navigate('WalletHistory')}
+        />
+        <MenuRow
+          icon="help-circle-outline"
+          label={t('links.Help')}
+          onPress={() => navigation.navigate('Help')}
         />
         <MenuRow
           icon="trash-can-outline"
@@ -83,7 +72,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
         onPress={signOut}
       />
       <Text selectable variant="caption" tone="muted" align="center">
-        {reference}
+        {t('suspended.reference', { id: user.id })}
       </Text>
     </Screen>
   );
