@@ -40,7 +40,7 @@ export interface ModeratorAction {
   /** `running` while the cancellations that follow a gender correction are in progress. */
   status?: 'running' | 'done' | 'failed';
   result?: string;
-  /** The input that `status` answers. A failed action runs again only after its input changes. */
+  /** The input that `status` answers. The action runs again only after its input is edited. */
   processed_input?: string;
   processed_at?: number;
 }

@@ -15,8 +15,7 @@ function serializeInput(document: ModeratorAction): string {
 }
 
 function isPending(document: ModeratorAction): boolean {
-  if (document.processed_input === undefined) return true;
-  return document.status === 'failed' && document.processed_input !== serializeInput(document);
+  return document.processed_input !== serializeInput(document);
 }
 
 /** Commits `operation` with its outcome, unless `document` was since processed, edited or deleted. */
