@@ -1,26 +1,22 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { navigationTheme } from '../constants/theme';
 import { CurrentUserContext } from '../hooks/useCurrentUser';
-import { useSession, type SessionStage } from '../hooks/useSession';
+import { useSession } from '../hooks/useSession';
 import type { StackParams } from '../types/navigation';
 import { ActiveSessionEffects } from './ActiveSessionEffects';
-import { linking } from './linking';
-import { STACK_ROUTES } from './stackRoutes';
+import { createLinking } from './linking';
+import { listRouteNames, STACK_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 const DOCUMENT_TITLE = { formatter: () => 'Ayari' };
 
-function listRouteNames(stage: SessionStage): (keyof StackParams)[] {
-  const names = Object.keys(STACK_ROUTES) as (keyof StackParams)[];
-  return names.filter((name) => (STACK_ROUTES[name].stages ?? ['active']).includes(stage));
-}
-
 export function AppNavigator({ onReady }: { onReady: () => void }) {
   const { stage, uid, user } = useSession();
+  const linking = useMemo(() => createLinking(stage), [stage]);
   return (
     <CurrentUserContext value={user.data ?? null}>
       <NavigationContainer

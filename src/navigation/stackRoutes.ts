@@ -1,3 +1,4 @@
+import type { SessionStage } from '../hooks/useSession';
 import { SessionLoadingScreen } from '../screens/session/SessionLoadingScreen';
 import type { StackParams } from '../types/navigation';
 import { ACCOUNT_ROUTES } from './routes/accounts';
@@ -33,3 +34,8 @@ export const STACK_ROUTES: RouteTable<StackParams> = {
   ...SAFETY_ROUTES,
   ...WALLET_ROUTES,
 };
+
+export function listRouteNames(stage: SessionStage): (keyof StackParams)[] {
+  const names = Object.keys(STACK_ROUTES) as (keyof StackParams)[];
+  return names.filter((name) => (STACK_ROUTES[name].stages ?? ['active']).includes(stage));
+}

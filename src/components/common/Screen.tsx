@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { HeaderBackContext } from '@react-navigation/elements';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,9 +36,10 @@ export function Screen({
   // Read through the contexts: the corresponding hooks throw outside a navigator.
   const navigation = useContext(NavigationContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasPreviousScreen = useContext(HeaderBackContext) !== undefined;
 
   const headerVariant = header ?? (hasTabBar ? 'large' : 'standard');
-  const canGoBack = !hasTabBar && navigation?.canGoBack();
+  const canGoBack = !hasTabBar && hasPreviousScreen;
   const handleBack = onBack ?? (canGoBack ? () => navigation?.goBack() : undefined);
 
   return (
