@@ -1,3 +1,6 @@
+import type { Ride } from '@ayari/domain/rides/documents';
+import { getStop } from '@ayari/domain/rides/route';
+import { getStopDate } from '@ayari/domain/rides/search';
 import type { SearchCriteria } from '@ayari/domain/search/criteria';
 import { expect, type Locator, type Page } from '@playwright/test';
 
@@ -7,6 +10,19 @@ interface SearchInput {
   to: string;
   date: string;
   seats?: number;
+}
+
+export function getRideDate(ride: Ride): string {
+  return getStopDate(getStop(ride.itinerary, 0));
+}
+
+/** The results for two towns on the date of `ride`. They default to its ends. */
+export function getSearchPath(
+  ride: Ride,
+  fromTownId = getStop(ride.stops, 0),
+  toTownId = getStop(ride.stops, -1),
+): string {
+  return getResultsPath({ fromTownId, toTownId, date: getRideDate(ride) });
 }
 
 export function getResultsPath(criteria: Partial<SearchCriteria>): string {
