@@ -7,7 +7,7 @@ const TIMEOUT_MS = 90_000;
 
 export default defineConfig({
   test: {
-    projects: ['domain', 'functions', 'rules'].map((name) => ({
+    projects: ['domain', 'functions', 'rules', 'mutation', 'stress'].map((name) => ({
       test: {
         name,
         include: [`test/${name}/**/*.test.ts`],

@@ -28,6 +28,30 @@ const SUITES: Suite[] = [
   { name: 'e2e', program: 'playwright', args: ['test'], dependency: 'app' },
 ];
 
+/** These take minutes, and run only when named. */
+const LONG_SUITES: Suite[] = [
+  {
+    name: 'simulation',
+    program: 'tsx',
+    args: ['test/simulation/simulate.ts'],
+    dependency: 'firestore',
+  },
+  {
+    name: 'stress',
+    program: 'vitest',
+    args: ['run', '--project=stress', '--reporter=verbose'],
+    dependency: 'firestore',
+  },
+  {
+    name: 'mutation',
+    program: 'vitest',
+    args: ['run', '--project=mutation', '--reporter=verbose'],
+    dependency: 'firestore',
+  },
+];
+
+const ALL_SUITES = [...SUITES, ...LONG_SUITES];
+
 async function getEmulatorStatus(environment: Environment): Promise<EmulatorStatus | undefined> {
   const response = await fetch(`${environment.controlUrl}/status`).catch(() => undefined);
   return (await response?.json()) as EmulatorStatus | undefined;
@@ -56,9 +80,9 @@ async function runSuite(script: Script, environment: Environment, suite: Suite, 
 // Usage: test.ts [suite name [arguments for the suite's runner]]
 void runScript(async (script) => {
   const [suiteName, ...runnerArgs] = process.argv.slice(2);
-  const suites = SUITES.filter(({ name }) => suiteName === undefined || name === suiteName);
+  const suites = suiteName ? ALL_SUITES.filter(({ name }) => name === suiteName) : SUITES;
   if (suites.length === 0) {
-    const names = SUITES.map(({ name }) => name).join(', ');
+    const names = ALL_SUITES.map(({ name }) => name).join(', ');
     throw new Error(`Unknown suite "${suiteName}". The suites are ${names}.`);
   }
 
