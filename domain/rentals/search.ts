@@ -1,4 +1,9 @@
+import { listNearbyTowns } from '../towns/geography';
+import { getTown, type Town } from '../towns/towns';
 import type { CarTerms, Fuel, Transmission } from './documents';
+
+const NEARBY_TOWN_COUNT = 60;
+const SUGGESTED_TOWN_COUNT = 4;
 
 /** The choices of the "at least this many seats" filter. */
 export const MIN_SEAT_OPTIONS = [4, 5, 6, 7, 10] as const;
@@ -22,4 +27,13 @@ export function listFilterKeys(car: Pick<CarTerms, 'seats' | 'transmission' | 'f
       seatOptions.map((minSeats) => getFilterKey({ transmission, fuel, minSeats })),
     ),
   );
+}
+
+/** The largest nearby towns in the same country. The very nearest are often villages with no cars. */
+export function suggestSearchTowns(townId: string): Town[] {
+  const { country } = getTown(townId);
+  return listNearbyTowns(townId, NEARBY_TOWN_COUNT)
+    .filter((town) => town.country === country)
+    .sort((first, second) => second.population - first.population)
+    .slice(0, SUGGESTED_TOWN_COUNT);
 }

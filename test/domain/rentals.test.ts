@@ -7,6 +7,7 @@ import {
 } from '@ayari/domain/rentals/dates';
 import { addMonths, listMonthWeeks, selectRangeDate } from '@ayari/domain/rentals/monthGrid';
 import { parseWholeNumber } from '@ayari/domain/rentals/parseWholeNumber';
+import { suggestSearchTowns } from '@ayari/domain/rentals/search';
 import { HOUR_MS } from '@ayari/domain/time/durations';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
@@ -96,4 +97,8 @@ test.each(['84210', ' 84,210 ', '84 210', '84.210', '٨٤٢١٠'])('"%s" parses 
 
 test.each(['8421.5', '84k', '-5', '1e5'])('"%s" is not a whole number', (text) => {
   expect(parseWholeNumber(text)).toEqual({ ok: false, code: 'invalid' });
+});
+
+test('a search in Lagos suggests a large nearby town', () => {
+  expect(suggestSearchTowns('2332459').map(({ name }) => name)).toContain('Abeokuta');
 });

@@ -1,4 +1,4 @@
-import { listNearbyTowns } from '@ayari/domain/towns/geography';
+import { suggestSearchTowns } from '@ayari/domain/rentals/search';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
 import type { CarSearchState } from '../../hooks/cars/useCarSearch';
@@ -9,16 +9,26 @@ import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { CarSkeleton } from './CarSkeleton';
 
-const NEARBY_TOWN_COUNT = 4;
-
 export function NoCarsFound({ search }: { search: CarSearchState }) {
   const { t } = useTranslation('cars');
   // An offline copy is only the first page, so it cannot show that no car matches.
   if (search.results.isStale)
     return <LoadableFallback loadable={search.results} skeleton={<CarSkeleton />} />;
 
+  if (search.results.hasMore) {
+    const { isLoadingMore, loadMore } = search.results;
+    return (
+      <EmptyState
+        icon="car-search-outline"
+        title={t('search.noMatchYet')}
+        message={t('search.moreToCheck')}
+        action={{ label: t('search.keepLooking'), loading: isLoadingMore, onPress: loadMore }}
+      />
+    );
+  }
+
   const isFiltered = search.range !== null || search.filterCount > 0;
-  const nearbyTowns = listNearbyTowns(search.townId, NEARBY_TOWN_COUNT);
+  const nearbyTowns = suggestSearchTowns(search.townId);
   const town = getTown(search.townId).name;
   return (
     <EmptyState

@@ -6,6 +6,7 @@ import type { RentalView } from '../../hooks/rentals/useRentalView';
 import { useFormatters } from '../../hooks/useFormatters';
 import { StatusCard } from '../common/StatusCard';
 import { RENTAL_PHASE_STYLES } from './phaseStyles';
+import { RecordButtons } from './RecordButtons';
 
 export function RentalStatusCard({ view }: { view: RentalView }) {
   const { t } = useTranslation('rentals');
@@ -31,6 +32,8 @@ export function RentalStatusCard({ view }: { view: RentalView }) {
       {...RENTAL_PHASE_STYLES[phase]}
       title={t(`phases.${phase}.title`)}
       message={getMessage()}
-    />
+    >
+      <RecordButtons view={view} />
+    </StatusCard>
   );
 }

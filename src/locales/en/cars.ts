@@ -101,6 +101,8 @@ export const cars = {
     noMatchTitle: 'No cars match in {{town}}',
     clear: 'Clear filters',
     nearby: 'Look in a nearby town',
+    noMatchYet: 'No match yet',
+    keepLooking: 'Keep looking',
     moreToCheck: 'None of the cheapest cars fits, but there are more to check.',
   },
   detail: {

@@ -35,7 +35,7 @@ export const rentals = {
   phases: {
     requested: {
       title: 'Awaiting approval',
-      owner: 'Answer by {{deadline}}. {{name}} pays when you approve.',
+      owner: 'Answer by {{deadline}}. {{name}} pays {{amount}} when you approve.',
       borrower: '{{name}} has until {{deadline}} to answer. Keep {{amount}} in your wallet.',
     },
     awaiting_funds: {

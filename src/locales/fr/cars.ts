@@ -104,6 +104,8 @@ export const cars: Translation<typeof english> = {
     noMatchTitle: 'Aucune voiture ne correspond à {{town}}',
     clear: 'Effacer les filtres',
     nearby: 'Chercher dans une ville proche',
+    noMatchYet: 'Rien pour l’instant',
+    keepLooking: 'Continuer à chercher',
     moreToCheck: 'Aucune des moins chères ne convient, mais il en reste à voir.',
   },
   detail: {

@@ -38,7 +38,7 @@ export const rentals: Translation<typeof english> = {
   phases: {
     requested: {
       title: 'En attente d’accord',
-      owner: 'Répondez avant le {{deadline}}. {{name}} paie dès que vous acceptez.',
+      owner: 'Répondez avant le {{deadline}}. {{name}} paie {{amount}} dès que vous acceptez.',
       borrower:
         '{{name}} peut répondre jusqu’au {{deadline}}. Gardez {{amount}} dans votre portefeuille.',
     },
@@ -58,7 +58,7 @@ export const rentals: Translation<typeof english> = {
     handover_due: {
       title: 'Prête pour la remise',
       owner:
-        'Gardez les clés tant que la confirmation de {{name}} n’apparaît pas ici. Sans elle, aucun paiement n’est possible.',
+        'Gardez les clés tant que la confirmation de {{name}} n’apparaît pas ici. Sans elle, vous ne recevrez rien.',
       borrower:
         'Vérifiez la voiture et sa plaque avec {{name}}, puis confirmez la remise pour avoir les clés.',
     },

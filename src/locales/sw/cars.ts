@@ -104,6 +104,8 @@ export const cars: Translation<typeof english> = {
     noMatchTitle: 'Hakuna gari linalolingana {{town}}',
     clear: 'Ondoa vichujio',
     nearby: 'Tafuta katika mji wa karibu',
+    noMatchYet: 'Bado hakuna linalofaa',
+    keepLooking: 'Endelea kutafuta',
     moreToCheck: 'Hakuna linalofaa kati ya yale ya bei nafuu, lakini yapo mengine.',
   },
   detail: {

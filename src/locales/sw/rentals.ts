@@ -37,7 +37,7 @@ export const rentals: Translation<typeof english> = {
   phases: {
     requested: {
       title: 'Inasubiri kukubaliwa',
-      owner: 'Jibu kabla ya {{deadline}}. {{name}} atalipa ukikubali.',
+      owner: 'Jibu kabla ya {{deadline}}. {{name}} atalipa {{amount}} ukikubali.',
       borrower: '{{name}} ana hadi {{deadline}} kujibu. Acha {{amount}} kwenye pochi yako.',
     },
     awaiting_funds: {

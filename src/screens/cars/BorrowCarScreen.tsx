@@ -3,7 +3,6 @@ import { CarCard } from '../../components/cars/CarCard';
 import { CarSearchControls } from '../../components/cars/CarSearchControls';
 import { CarSkeleton } from '../../components/cars/CarSkeleton';
 import { NoCarsFound } from '../../components/cars/NoCarsFound';
-import { Callout } from '../../components/common/Callout';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { useCarSearch } from '../../hooks/cars/useCarSearch';
@@ -13,7 +12,8 @@ export function BorrowCarScreen({ navigation }: ScreenProps<'BorrowCar'>) {
   const { t } = useTranslation('cars');
   const search = useCarSearch();
   const { results, range } = search;
-  const hasOnlyUncheckedCars = results.data?.length === 0 && results.hasMore && !results.isStale;
+  // An empty list is always at its end, so it would load pages unasked. NoCarsFound offers the next.
+  const list = results.data?.length === 0 ? { ...results, hasMore: false } : results;
 
   function openCar(carId: string) {
     const dates = range && { startDate: range.start_date, endDate: range.end_date };
@@ -23,13 +23,8 @@ export function BorrowCarScreen({ navigation }: ScreenProps<'BorrowCar'>) {
   return (
     <Screen title={t('search.title')} scroll={false} syncedAtMs={results.syncedAtMs}>
       <PagedList
-        list={results}
-        header={
-          <>
-            <CarSearchControls search={search} />
-            {hasOnlyUncheckedCars && <Callout message={t('search.moreToCheck')} />}
-          </>
-        }
+        list={list}
+        header={<CarSearchControls search={search} />}
         getKey={(car) => car.id}
         getSectionTitle={() => t('search.order')}
         renderItem={(car) => <CarCard car={car} range={range} onPress={() => openCar(car.id)} />}

@@ -82,7 +82,7 @@ function RentalDetail({ rental, loadable }: { rental: Rental; loadable: Loadable
       )}
       <RentalTerms rental={rental} />
       {isBookedRental(rental) && <RentalSafetyPanel rental={rental} />}
-      <ConditionSection view={view} />
+      <ConditionSection rental={rental} />
       <PartyCard person={otherParty} party={getOtherRole(role)} />
       <RentalPayment rental={rental} />
       <CarRules rules={rental.car.rules} />
