@@ -10,7 +10,7 @@ import { useLanguagePreference } from './src/hooks/useLanguagePreference';
 import { useAppSelector } from './src/hooks/useStore';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { selectIsRestored } from './src/redux/slices/session';
-import { startSession } from './src/redux/startSession';
+import { startSession } from './src/redux/sessionLifecycle';
 import { createStore } from './src/redux/store';
 import { installSetup } from './src/services/setup';
 import type { AppSetup } from './src/types/setup';

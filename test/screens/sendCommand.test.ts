@@ -1,6 +1,6 @@
 import { sendCommand } from '../../src/redux/sendCommand';
 import { setHasNetwork } from '../../src/redux/slices/connection';
-import { startSession } from '../../src/redux/startSession';
+import { startSession } from '../../src/redux/sessionLifecycle';
 import { createStore } from '../../src/redux/store';
 import { installSetup } from '../../src/services/setup';
 import { backend, CallFailure } from './support/backend';

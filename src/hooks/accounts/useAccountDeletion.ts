@@ -1,9 +1,10 @@
 import type { CallInput } from '@ayari/domain/contract';
 import { useTranslation } from 'react-i18next';
-import { signOutUser } from '../../services/auth';
+import { endSession } from '../../redux/sessionLifecycle';
 import { useCommand } from '../useCommand';
 import { useConfirm, type ConfirmOptions } from '../useConfirm';
 import { useFormatters } from '../useFormatters';
+import { useAppDispatch } from '../useStore';
 import { useToast } from '../useToast';
 
 type Forfeits = CallInput<'deleteAccount'>['forfeits'];
@@ -11,6 +12,7 @@ type Forfeits = CallInput<'deleteAccount'>['forfeits'];
 export function useAccountDeletion() {
   const { t } = useTranslation('auth');
   const command = useCommand('deleteAccount');
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
   const { formatAmount } = useFormatters();
@@ -29,7 +31,7 @@ export function useAccountDeletion() {
     const result = await command.run({ forfeits });
     if (result.ok) {
       showToast({ message: t('deletion.done') });
-      return signOutUser();
+      return dispatch(endSession());
     }
 
     const { amount, currency } = result.failure.params;

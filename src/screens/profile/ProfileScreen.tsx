@@ -44,7 +44,7 @@ export function ProfileScreen() {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { syncedAtMs } = useSession().user;
-  const { signOut, isSigningOut } = useSignOut();
+  const signOut = useSignOut();
   const phoneRow = user.verified_phone
     ? {
         label: t('auth:verifyPhone.changeTitle'),
@@ -101,7 +101,7 @@ export function ProfileScreen() {
         variant="destructive"
         icon="logout"
         label={t('auth:signOut.action')}
-        loading={isSigningOut}
+
         onPress={signOut}
       />
       <Text variant="caption" tone="muted" align="center">

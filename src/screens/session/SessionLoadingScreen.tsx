@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useSession';
 export function SessionLoadingScreen() {
   const { t } = useTranslation('auth');
   const { user } = useSession();
-  const { signOut, isSigningOut } = useSignOut();
+  const signOut = useSignOut();
   return (
     <Screen header="none">
       <LoadableFallback loadable={user} />
@@ -17,7 +17,7 @@ export function SessionLoadingScreen() {
         <Button
           variant="text"
           label={t('signOut.action')}
-          loading={isSigningOut}
+
           onPress={signOut}
         />
       )}

@@ -11,12 +11,14 @@ import { Text } from '../../components/common/Text';
 import { SupportContact } from '../../components/legal/SupportContact';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { signOutUser } from '../../services/auth';
+import { useAppDispatch } from '../../hooks/useStore';
+import { endSession } from '../../redux/sessionLifecycle';
 import type { ScreenProps } from '../../types/navigation';
 
 /** Ends the session of a deleted account, on each phone where it is open. */
 function DeletedAccountScreen() {
-  useEffect(() => void signOutUser(), []);
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(endSession()), [dispatch]);
   return (
     <Screen header="none">
       <LoadingState />
@@ -27,7 +29,7 @@ function DeletedAccountScreen() {
 export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
   const { t } = useTranslation('auth');
   const user = useCurrentUser();
-  const { signOut, isSigningOut } = useSignOut();
+  const signOut = useSignOut();
 
   if (user.deleted_at) return <DeletedAccountScreen />;
 
@@ -68,7 +70,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
         variant="secondary"
         icon="logout"
         label={t('signOut.action')}
-        loading={isSigningOut}
+
         onPress={signOut}
       />
       <Text selectable variant="caption" tone="muted" align="center">
