@@ -14,7 +14,7 @@ import { getAuthDisplayName } from '../../services/auth';
 
 function useHeaderProps() {
   const { t } = useTranslation(['profile', 'auth']);
-  const { signOut } = useSignOut();
+  const signOut = useSignOut();
   return {
     title: t('setup.title'),
     headerRight: <IconButton icon="logout" label={t('auth:signOut.action')} onPress={signOut} />,
