@@ -142,6 +142,8 @@ export interface TripCard {
   driver_id: string;
   plate: string;
   boarding_code: string;
+  /** Lets a retry after a lost response cost no further attempt. */
+  last_wrong_code: string | null;
 }
 
 /** routePrices/{fromCityId}_{toCityId}_{currency} */

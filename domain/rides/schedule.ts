@@ -45,17 +45,20 @@ export function buildItinerary(schedule: Schedule): RideStop[] {
 
 /**
  * Sets the stop at `index` to the local `time`, and shifts the later stops by as much. The day is
- * the one that moves the stop least while keeping it after the previous stop.
+ * the one closest to the estimate that keeps the stop after the previous one.
  */
 export function setStopTime(schedule: Schedule, index: number, time: string): StopDraft[] {
   const itinerary = buildItinerary(schedule);
   const { town_id, stop_at } = getStop(itinerary, index);
   const timeZone = getTown(town_id).time_zone;
-  const date = getLocalDate(stop_at, timeZone);
+  const previousMs = getStop(itinerary, index - 1).stop_at;
+  const distancesKm = listLegDistancesKm(itinerary.map((stop) => stop.town_id));
+  const estimateMs = previousMs + estimateLegMinutes(getStop(distancesKm, index - 1)) * MINUTE_MS;
+  const date = getLocalDate(estimateMs, timeZone);
   const [stopMs = stop_at] = listDates(addDaysToDate(date, -1), addDaysToDate(date, 1))
     .map((candidateDate) => toInstantMs(candidateDate, time, timeZone))
-    .filter((candidateMs) => candidateMs > getStop(itinerary, index - 1).stop_at)
-    .sort((a, b) => Math.abs(a - stop_at) - Math.abs(b - stop_at));
+    .filter((candidateMs) => candidateMs > previousMs)
+    .sort((a, b) => Math.abs(a - estimateMs) - Math.abs(b - estimateMs));
   const shiftMinutes = (stopMs - stop_at) / MINUTE_MS;
   const offsets = listStopOffsets(schedule.stops);
   return schedule.stops.map((stop, stopIndex) => {

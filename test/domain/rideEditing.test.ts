@@ -35,6 +35,11 @@ describe('setStopTime', () => {
     expect(setStopTime({ ...draft, stops, time: '22:00' }, 1, '00:15')[1].offset_minutes).toBe(135);
   });
 
+  test('returns to the first day after a mistyped time', () => {
+    const mistypedStops = setStopTime(draft, 1, '01:30');
+    expect(setStopTime({ ...draft, stops: mistypedStops }, 1, '10:30')[1].offset_minutes).toBe(150);
+  });
+
   test('reads the time in the time zone of the stop', () => {
     const schedule = { ...draft, stops: buildStops(lagos, accra) };
     expect(setStopTime(schedule, 1, '16:00')[1].offset_minutes).toBe(9 * 60);

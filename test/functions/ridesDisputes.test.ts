@@ -46,13 +46,15 @@ describe('boarding codes', () => {
         booking_id: trip.booking.id,
         code: enteredCode,
       });
+    const enterWrongCode = (index: number) =>
+      enterCode(String((Number(code) + index + 1) % 10_000).padStart(4, '0'));
     async function exhaustAttempts() {
       for (const remaining of [4, 3, 2, 1, 0]) {
         const expected = { code: 'boarding_code_wrong', params: { remaining } };
-        await expect(enterCode(code === '0000' ? '1111' : '0000')).rejects.toMatchObject(expected);
+        await expect(enterWrongCode(remaining)).rejects.toMatchObject(expected);
       }
     }
-    return { ...trip, code, enterCode, exhaustAttempts };
+    return { ...trip, code, enterCode, enterWrongCode, exhaustAttempts };
   }
 
   test('the correct code, typed with spaces, records the boarding', async () => {
@@ -65,6 +67,12 @@ describe('boarding codes', () => {
     const { code, enterCode, exhaustAttempts } = await setUpBoarding();
     await exhaustAttempts();
     await expect(enterCode(code)).rejects.toThrow('boarding_code_locked');
+  });
+
+  test('a wrong code sent twice costs one attempt', async () => {
+    const { enterWrongCode } = await setUpBoarding();
+    await expect(enterWrongCode(0)).rejects.toMatchObject({ params: { remaining: 4 } });
+    await expect(enterWrongCode(0)).rejects.toMatchObject({ params: { remaining: 4 } });
   });
 
   test('wrong codes do not prevent payment', async () => {

@@ -74,6 +74,10 @@ export const verifyBoardingCode: Handler<'verifyBoardingCode'> = async (tx, driv
     await saveBooking(tx, { ...booking, boarded_at: tx.nowMs });
     return {};
   }
+  if (input.code === tripCard.last_wrong_code) {
+    throw new Refusal('boarding_code_wrong', { remaining: countBoardingAttemptsLeft(booking) });
+  }
+  tx.set('tripCards', { ...tripCard, last_wrong_code: input.code });
   const attempted = await saveBooking(tx, {
     ...booking,
     boarding_attempts: booking.boarding_attempts + 1,

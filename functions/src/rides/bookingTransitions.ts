@@ -70,6 +70,7 @@ export async function acceptBooking(tx: Transaction, booking: Booking): Promise<
     driver_id,
     plate,
     boarding_code: generateBoardingCode(),
+    last_wrong_code: null,
   });
   return holdFare(tx, applyEvent(booking, 'accept'));
 }

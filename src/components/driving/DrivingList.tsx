@@ -27,9 +27,9 @@ export function DrivingList({ isPast, header }: { isPast: boolean; header: React
         {ride.status !== 'cancelled' && (
           <FactChip
             icon="seat-passenger"
-            label={t('seatsTaken', {
+            label={t('seatsTakenShort', {
               taken: String(countTakenSeats(ride)),
-              count: ride.seats_total,
+              total: String(ride.seats_total),
             })}
           />
         )}

@@ -3,7 +3,6 @@ import type { Booking } from '@ayari/domain/rides/documents';
 import { getRetainedAmount } from '@ayari/domain/rides/earnings';
 import { getRefundAmount } from '@ayari/domain/rides/pricing';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
@@ -39,34 +38,11 @@ export function PassengerCard({ booking }: { booking: Booking }) {
   return (
     <Card>
       <PassengerHeading booking={booking} />
-      <Row wrap gap="sm" justify="space-between">
-        <View>
-          {isConfirmed && booking.boarded_at !== null ? (
-            <FactChip icon="check-circle" tone="success" label={t('boarding.boarded')} />
-          ) : (
-            <BookingStatusPill booking={booking} />
-          )}
-        </View>
-        {actions.cancel && (
-          <ConfirmedCommandButton
-            compact
-            hideOfflineReason
-            variant="text"
-            label={t('passenger.cancel')}
-            name="cancelBooking"
-            input={{
-              booking_id: booking.id,
-              refund_amount: getRefundAmount(booking, 'driver', nowMs),
-            }}
-            confirmation={{
-              title: t('passenger.cancelTitle'),
-              message: t('passenger.cancelMessage', { name, amount }),
-              confirmLabel: t('passenger.cancelConfirm'),
-              cancelLabel: t('passenger.keep'),
-              tone: 'danger',
-            }}
-            successMessage={t('passenger.refunded', { name, amount })}
-          />
+      <Row>
+        {isConfirmed && booking.boarded_at !== null ? (
+          <FactChip icon="check-circle" tone="success" label={t('boarding.boarded')} />
+        ) : (
+          <BookingStatusPill booking={booking} />
         )}
       </Row>
       {booking.status === 'cancelled' && (
@@ -75,6 +51,27 @@ export function PassengerCard({ booking }: { booking: Booking }) {
         </Text>
       )}
       {isConfirmed && <BoardingCheck booking={booking} />}
+      {actions.cancel && (
+        <ConfirmedCommandButton
+          compact
+          hideOfflineReason
+          variant="text"
+          label={t('passenger.cancel')}
+          name="cancelBooking"
+          input={{
+            booking_id: booking.id,
+            refund_amount: getRefundAmount(booking, 'driver', nowMs),
+          }}
+          confirmation={{
+            title: t('passenger.cancelTitle'),
+            message: t('passenger.cancelMessage', { name, amount }),
+            confirmLabel: t('passenger.cancelConfirm'),
+            cancelLabel: t('passenger.keep'),
+            tone: 'danger',
+          }}
+          successMessage={t('passenger.refunded', { name, amount })}
+        />
+      )}
       {actions.acceptDispute && booking.dispute && (
         <DisputeResponse booking={booking} dispute={booking.dispute} />
       )}

@@ -19,6 +19,7 @@ export const trips = {
   },
   seatsTaken_one: '{{taken}} of {{count}} seat taken',
   seatsTaken_other: '{{taken}} of {{count}} seats taken',
+  seatsTakenShort: '{{taken}}/{{total}} taken',
   repeats: 'Repeats',
   needsFunds: 'Top up needed',
   needsRating: 'Not rated yet',

@@ -22,6 +22,7 @@ export const trips: Translation<typeof english> = {
   },
   seatsTaken_one: 'Place prise : {{taken}} sur {{count}}',
   seatsTaken_other: 'Places prises : {{taken}} sur {{count}}',
+  seatsTakenShort: 'Prises : {{taken}}/{{total}}',
   repeats: 'Régulier',
   needsFunds: 'Solde à recharger',
   needsRating: 'Pas encore noté',

@@ -22,6 +22,7 @@ export const trips: Translation<typeof english> = {
   },
   seatsTaken_one: 'Kiti {{taken}} kati ya {{count}} kimechukuliwa',
   seatsTaken_other: 'Viti {{taken}} kati ya {{count}} vimechukuliwa',
+  seatsTakenShort: 'Abiria {{taken}}/{{total}}',
   repeats: 'Inajirudia',
   needsFunds: 'Ongeza salio',
   needsRating: 'Bado hujatathmini',

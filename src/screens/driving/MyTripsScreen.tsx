@@ -67,5 +67,5 @@ export function MyTripsScreen({ navigation, route }: ScreenProps<'MyTrips'>) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

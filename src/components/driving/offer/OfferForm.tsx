@@ -48,7 +48,9 @@ export function OfferForm({ form, title, editedRide, notice, command, onSubmit }
   const isFemale = useCurrentUser().gender === 'female';
   const { scrollRef, contentRef, revealField, resetTarget } = useErrorScroll();
   const takenSeatCount = editedRide ? countTakenSeats(editedRide) : 0;
-  const isLocked = takenSeatCount > 0;
+  // A booking that arrives during an edit must not hide fields that the driver has already changed.
+  const [wasBooked] = useState(takenSeatCount > 0);
+  const isLocked = wasBooked && takenSeatCount > 0;
   // An option that is already on must not be published unseen.
   const [isExpanded, setIsExpanded] = useState(() =>
     form.getValues(['isSoldByLeg', 'isRepeated', 'instant_booking']).includes(true),
