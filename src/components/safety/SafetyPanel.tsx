@@ -1,11 +1,12 @@
 import type { CountryCode } from '@ayari/domain/places/countries';
 import { getEmergencyNumber } from '@ayari/domain/safety/emergencyNumbers';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialler } from '../../hooks/safety/useDialler';
 import { useTrustedContacts } from '../../hooks/safety/useTrustedContacts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShareText } from '../../hooks/useShareText';
+import { refreshPosition } from '../../services/emergency';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -36,6 +37,9 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
   const [isSosVisible, setIsSosVisible] = useState(false);
   const countries = [...new Set([country, ...routeCountries])];
   const emergencyNumber = getEmergencyNumber(country);
+
+  // SOS never waits for GPS, so the system needs a recent position before it is triggered.
+  useEffect(() => void refreshPosition(), []);
 
   function triggerSos() {
     setIsSosVisible(true);

@@ -1,6 +1,6 @@
 import type { Notice } from '@ayari/domain/notices/documents';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { noticesResource } from '../../redux/api/notices';
 import { sendReadNotices } from '../../services/notices';
 import { useCurrentUser } from '../useCurrentUser';
@@ -15,13 +15,17 @@ export function useInbox() {
   const notices = useResource(noticesResource, useCurrentUser().id);
   const isFocused = useIsFocused();
   const [newIds, setNewIds] = useState<string[]>([]);
+  // A refused write makes its notices unread again, and resending them would loop.
+  const sentIds = useRef<string[]>([]);
 
   const addedIds = listUnreadIds(notices.data).filter((id) => !newIds.includes(id));
   if (addedIds.length > 0) setNewIds([...newIds, ...addedIds]);
 
   useEffect(() => {
-    const unreadIds = listUnreadIds(notices.data);
-    if (isFocused && !notices.isStale && unreadIds.length > 0) sendReadNotices(unreadIds);
+    const unsentIds = listUnreadIds(notices.data).filter((id) => !sentIds.current.includes(id));
+    if (!isFocused || notices.isStale || unsentIds.length === 0) return;
+    sentIds.current.push(...unsentIds);
+    sendReadNotices(unsentIds);
   }, [isFocused, notices.data, notices.isStale]);
 
   return { notices, newIds };

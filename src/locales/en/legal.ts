@@ -9,7 +9,7 @@ export const legal = {
     intro: 'If something feels wrong, don’t get in. No fare is worth your safety.',
     sections: {
       choose: {
-        title: 'Know who you are booking',
+        title: 'Know who you travel with',
         body: 'Read the ratings and the number of trips. The green tick means only that a phone number was verified: Ayari does not check identity papers or licences.',
       },
       share: {

@@ -9,7 +9,7 @@ const SOURCES = [
   {
     use: 'towns',
     name: 'GeoNames',
-    licence: 'CC BY 4.0 (creativecommons.org/licenses/by/4.0)',
+    licence: 'CC BY 4.0',
     url: 'https://www.geonames.org',
   },
   {
@@ -66,6 +66,10 @@ export function CreditsScreen() {
             url={url}
           />
         ))}
+        <LinkRow
+          label="Creative Commons BY 4.0"
+          url="https://creativecommons.org/licenses/by/4.0/"
+        />
       </MenuGroup>
     </Screen>
   );
