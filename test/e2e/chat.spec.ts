@@ -4,7 +4,7 @@ import { getMessages } from '../../functions/src/chat/conversations';
 import { createChatUsers, createDirectChat, blockUser } from '../support/chat';
 import { buildMessage } from '../support/chatDocuments';
 import { createPlainImage } from '../support/photos';
-import { offerRide, requestBooking } from '../support/rides';
+import { offerRide } from '../support/rides';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
@@ -29,21 +29,43 @@ test('acceptance 12: a booking puts a conversation in both chat lists', async ({
   const { amina, tunde } = await createChatUsers(server);
   const ride = await offerRide(server, tunde.id);
   await server.fundWallet(amina.id, 1000, 'NGN');
-  const passengerPage = await openApp(amina.id, { path: '/chats' });
+  const passengerPage = await openApp(amina.id, { path: `/rides/${ride.id}` });
   const driverPage = await openApp(tunde.id, { path: '/chats' });
   await expect(driverPage.getByText('No chats yet')).toBeVisible();
   await captureScreen(driverPage, 'chat-list-empty');
 
-  await requestBooking(server, amina.id, ride, { seats: 2 });
+  await getButton(passengerPage, 'Book').click();
+  await getButton(passengerPage, 'Request to book').click();
+  await passengerPage.waitForURL(/bookings/);
+  await passengerPage.goto('/chats');
 
-  await expect(getButton(driverPage, /Amina Bello asked to book 2 seats.*1 unread/)).toBeVisible();
-  await getButton(passengerPage, /Tunde Adeyemi.*You asked to book 2 seats/).click();
+  await expect(getButton(driverPage, /Amina Bello asked to book 1 seat.*1 unread/)).toBeVisible();
+  await getButton(passengerPage, /Tunde Adeyemi.*You asked to book 1 seat/).click();
   await getButton(passengerPage, 'Where shall we meet?').click();
   await getButton(driverPage, /Where shall we meet.*2 unread/).click();
   await expect(passengerPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
   await sendText(driverPage, 'At Ojota motor park, by the main gate. I drive a silver Corolla.');
   await expect(getButton(passengerPage, /^At Ojota/)).toBeVisible();
   await captureScreen(passengerPage, 'chat-room-trip');
+});
+
+test('Message driver opens a chat, which a block from its header closes', async ({
+  server,
+  openApp,
+}) => {
+  const { amina, tunde } = await createChatUsers(server);
+  const ride = await offerRide(server, tunde.id);
+  const page = await openApp(amina.id, { path: `/rides/${ride.id}` });
+  await getButton(page, 'Message driver').click();
+  await expect(page.getByText('Say hello')).toBeVisible();
+  await captureScreen(page, 'chat-room-empty');
+
+  await getButton(page, 'Report or block').click();
+  await getButton(page, /^Block/).click();
+  await getButton(page, 'Block').last().click();
+
+  await expect(page.getByText('You blocked this person')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();
 });
 
 test('three people share a photo in a group, which a removed member loses', async ({

@@ -171,6 +171,21 @@ test('New group asks for a member before it calls the server', async () => {
   expect(listCallInputs('createGroup')).toEqual([]);
 });
 
+test('New group starts empty after a group was created', async () => {
+  const options = {
+    user: AMINA,
+    documents: { 'memberships/room_amina': buildMembership() },
+    responses: { createGroup: { conversation_id: 'group1' } },
+  };
+  await renderScreen('NewGroup', undefined, options);
+  fireEvent.changeText(screen.getByLabelText('Group name'), 'Road crew');
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await pressButton('Create group');
+  screen.unmount();
+  await renderScreen('NewGroup', undefined, options);
+  expect(screen.getByLabelText('Group name')).toHaveDisplayValue('');
+});
+
 describe('group management', () => {
   function renderGroupScreen(name: 'ChatDetails' | 'AddGroupMembers', admin_id: string) {
     const documents = {

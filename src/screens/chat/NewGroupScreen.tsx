@@ -19,18 +19,20 @@ const formSchema = z.object({
   members: z.array(z.custom<Contact>()).min(1),
 });
 
+const EMPTY_VALUES = { name: '', members: [] };
+
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const { t } = useTranslation('chat');
   const command = useCommand('createGroup');
-  const [draft, updateDraft] = useStoredValue(groupDraft);
-  const form = useZodForm(formSchema, draft ?? { name: '', members: [] });
+  const [draft] = useStoredValue(groupDraft);
+  const form = useZodForm(formSchema, draft ?? EMPTY_VALUES);
   useFormDraft(form, groupDraft);
 
   const createGroup = form.handleSubmit(async ({ name, members }) => {
     const result = await command.run({ name, user_ids: members.map(({ id }) => id) });
     if (!result.ok) return;
+    form.reset(EMPTY_VALUES);
     navigation.replace('ChatRoom', { conversationId: result.output.conversation_id });
-    await updateDraft(() => null);
   });
 
   return (
