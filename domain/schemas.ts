@@ -7,8 +7,9 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 /** A positive amount in minor units. */
 export const amountSchema = z.number().int().min(1).max(LIMITS.paymentAmount);
 
-// Bidirectional overrides are removed because they can disguise a name or an amount.
-const INVISIBLE_CHARACTERS = /[\u200b\u202a-\u202e\u2066-\u2069\ufeff]|(?![\n\t])\p{Cc}/gu;
+// A bidirectional override can disguise a name or an amount. Firestore rejects a lone surrogate,
+// which is what a text that was cut inside an emoji ends in.
+const INVISIBLE_CHARACTERS = /[\u200b\u202a-\u202e\u2066-\u2069\ufeff\p{Cs}]|(?![\n\t])\p{Cc}/gu;
 
 export function cleanText(text: string): string {
   return text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').trim();
