@@ -1,4 +1,8 @@
-import { getSearchDateRange, type SearchCriteria } from '@ayari/domain/search/criteria';
+import {
+  getSearchDateRange,
+  rollDateForward,
+  type SearchCriteria,
+} from '@ayari/domain/search/criteria';
 import { addDaysToDate } from '@ayari/domain/time/calendar';
 import { useTranslation } from 'react-i18next';
 import { useSearchLabels } from '../../hooks/riding/useSearchLabels';
@@ -17,7 +21,14 @@ interface DaySwitcherProps {
 export function DaySwitcher({ criteria, onChange }: DaySwitcherProps) {
   const { t } = useTranslation('rides');
   const { day, filters } = useSearchLabels(criteria);
-  const { minDate, maxDate } = getSearchDateRange(criteria.fromTownId, useNow());
+  const nowMs = useNow();
+  const { minDate, maxDate } = getSearchDateRange(criteria.fromTownId, nowMs);
+
+  function moveDate(dayCount: number) {
+    const date = addDaysToDate(criteria.date, dayCount);
+    onChange(rollDateForward({ ...criteria, date }, nowMs).date);
+  }
+
   return (
     <Card variant="quiet" padding="xs">
       <Row gap="xs">
@@ -26,7 +37,7 @@ export function DaySwitcher({ criteria, onChange }: DaySwitcherProps) {
           variant="plain"
           label={t('results.previousDay')}
           disabled={criteria.date <= minDate}
-          onPress={() => onChange(addDaysToDate(criteria.date, -1))}
+          onPress={() => moveDate(-1)}
         />
         <Stack fill gap="none">
           <Text variant="subtitle" align="center">
@@ -41,7 +52,7 @@ export function DaySwitcher({ criteria, onChange }: DaySwitcherProps) {
           variant="plain"
           label={t('results.nextDay')}
           disabled={criteria.date >= maxDate}
-          onPress={() => onChange(addDaysToDate(criteria.date, 1))}
+          onPress={() => moveDate(1)}
         />
       </Row>
     </Card>
