@@ -65,7 +65,7 @@ service cloud.firestore {
       allow read: if isSignedIn()
         && (resource.data.women_only == false
           || isUser(resource.data.driver_id)
-          || getUser().gender == 'female');
+          || (getUser().gender == 'female' && isActive()));
     }
 
     match /rideManifests/{id} {

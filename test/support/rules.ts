@@ -1,25 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { encodeTimestamps } from '@ayari/domain/timestamps';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { Firestore as AdminFirestore } from 'firebase-admin/firestore';
 import { setLogLevel, type Firestore } from 'firebase/firestore';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 
-import { createLocalServer } from '../../dev/localServer';
-import { createMovableClock } from '../../dev/standIns/clock';
-import { createMemoryStore } from '../../dev/standIns/store';
-import { addTestHelpers } from './serverHelpers';
+import { createTestProject } from './testProject';
 
 /**
  * Loads firestore.rules into a project for the calling test file, which is emptied after each test.
  * The clock is the real one, because rules compare against `request.time`.
  */
 export function setUpRules() {
-  const projectId = `demo-${randomUUID().slice(0, 13)}`;
-  const db = new AdminFirestore({ projectId });
-  const store = createMemoryStore();
+  const { server, indexCheck, closeProject } = createTestProject(Date.now);
+  const { db, projectId } = server;
   let environment: RulesTestEnvironment;
 
   beforeAll(async () => {
@@ -28,11 +22,12 @@ export function setUpRules() {
     environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
   });
   afterEach(() => environment.clearFirestore());
-  afterAll(() => Promise.all([environment.cleanup(), db.terminate()]));
+  afterAll(() => Promise.all([environment.cleanup(), closeProject()]));
 
   return {
     /** The real handlers and the test helpers, which bypass the rules. */
-    server: addTestHelpers(createLocalServer(db, store, createMovableClock(store))),
+    server,
+    indexCheck,
 
     /** A web SDK client that the rules apply to. A null `uid` is signed out. */
     connectAs(uid: string | null): Firestore {

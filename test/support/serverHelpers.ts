@@ -1,5 +1,5 @@
 import type { User } from '@ayari/domain/accounts/documents';
-import type { CollectionName } from '@ayari/domain/collections';
+import type { CollectionName, Collections } from '@ayari/domain/collections';
 import type { Currency } from '@ayari/domain/money/currencies';
 import { encodeTimestamps } from '@ayari/domain/timestamps';
 import { getBalanceId } from '@ayari/domain/wallet/balances';
@@ -35,6 +35,18 @@ export function addTestHelpers(server: LocalServer) {
         if (user.verified_phone) linkPhone(tx, user.id, user.verified_phone);
       });
       return user;
+    },
+
+    /** Filters in memory, so that a test's own look-ups need no index. */
+    async listDocuments<Name extends CollectionName>(
+      name: Name,
+      filters: Partial<Collections[Name]> = {},
+      parentPath?: string,
+    ) {
+      const documents = await server.listDocuments(name, {}, parentPath);
+      return documents.filter((document) =>
+        Object.entries(filters).every(([field, value]) => Reflect.get(document, field) === value),
+      );
     },
 
     async getBalanceAmount(uid: string, currency: Currency): Promise<number> {
