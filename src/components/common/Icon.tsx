@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { IconSet, type IconName } from '../../constants/fonts';
 import { textColors, type TextTone } from '../../constants/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -11,5 +11,5 @@ interface IconProps {
 
 /** Decorative: the enclosing control or the adjacent text carries the accessible name. */
 export function Icon({ name, size = 20, tone = 'primary' }: IconProps) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={textColors[tone]} />;
+  return <IconSet aria-hidden name={name} size={size} color={textColors[tone]} />;
 }

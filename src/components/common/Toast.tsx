@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { motion, radii, shadows, spacing, tones } from '../../constants/theme';
+import { colors, motion, radii, shadows, spacing, tones } from '../../constants/theme';
 import type { ToastOptions } from '../../hooks/useToast';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,9 +13,23 @@ interface ToastProps extends ToastOptions {
   onDismiss: () => void;
 }
 
+// Not Paper's Snackbar, whose imports add the whole icon font to the download.
 export function Toast({ message, tone = 'success', onPress, onDismiss }: ToastProps) {
   const insets = useSafeAreaInsets();
+  const [opacity] = useState(() => new Animated.Value(0));
+  const durationMs = onPress ? 2 * motion.toastMs : motion.toastMs;
+  const handleTimeout = useEffectEvent(onDismiss);
   useAnnouncement(message);
+
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: motion.enterMs,
+      useNativeDriver: true,
+    }).start();
+    const timeout = setTimeout(() => handleTimeout(), motion.enterMs + durationMs);
+    return () => clearTimeout(timeout);
+  }, [opacity, durationMs]);
 
   function handlePress() {
     onDismiss();
@@ -23,15 +37,10 @@ export function Toast({ message, tone = 'success', onPress, onDismiss }: ToastPr
   }
 
   return (
-    <Snackbar
-      visible
+    <Animated.View
       role="status"
-      duration={onPress ? 2 * motion.toastMs : motion.toastMs}
-      onDismiss={onDismiss}
-      elevation={0}
-      wrapperStyle={[styles.wrapper, { top: insets.top }]}
-      style={[styles.toast, { borderColor: tones[tone].border }]}
-      contentStyle={styles.content}
+      aria-live="polite"
+      style={[styles.toast, { opacity, top: insets.top, borderColor: tones[tone].border }]}
     >
       <Touchable label={message} onPress={handlePress} style={styles.body}>
         <Icon name={TONE_ICONS[tone]} tone={tone} size={22} />
@@ -40,14 +49,21 @@ export function Toast({ message, tone = 'success', onPress, onDismiss }: ToastPr
         </Text>
         {onPress && <Icon name="chevron-right" tone="muted" />}
       </Touchable>
-    </Snackbar>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', paddingBottom: 0 },
-  toast: { borderRadius: radii.button, borderWidth: 1, boxShadow: shadows.overlay },
-  content: { marginHorizontal: 0, marginVertical: 0 },
+  toast: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    margin: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.overlay,
+  },
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   message: { flex: 1 },
 });

@@ -1,20 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { colors, paperTheme } from '../../constants/theme';
 import { CenteredColumn } from './CenteredColumn';
-import type { IconName } from './Icon';
 import { OverlayProvider } from './OverlayProvider';
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, size, color }) => (
-    <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />
-  ),
-};
 
 export function UiProvider({ children }: { children: ReactNode }) {
   const isMotionReduced = useReducedMotion();
@@ -25,11 +17,11 @@ export function UiProvider({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <ThemeProvider theme={theme}>
           <CenteredColumn>
             <OverlayProvider>{children}</OverlayProvider>
           </CenteredColumn>
-        </PaperProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
