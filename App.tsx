@@ -1,3 +1,6 @@
+// Imports are evaluated on first use, but i18next must be ready before the first render.
+import './src/locales/i18n';
+
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';

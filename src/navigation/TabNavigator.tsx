@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
+import { MAX_BADGE_COUNT } from '../constants/badges';
 import { colors, fontFamilies, sizes, typography } from '../constants/theme';
 import { useUnreadChatCount } from '../hooks/useUnreadChatCount';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
@@ -22,7 +23,7 @@ const TAB_ICONS: Record<keyof TabParams, { focused: IconName; blurred: IconName 
 
 function formatBadge(count: number): string | undefined {
   if (count === 0) return undefined;
-  return count > 9 ? '9+' : String(count);
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 export function TabNavigator() {
