@@ -1,6 +1,7 @@
 import { LIMITS } from '@ayari/domain/limits';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@ayari/domain/time/durations';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { getNetworkKey } from '../../functions/src/accounts/getNetworkKey';
 import {
   buildProfileInput,
   getIncorrectCode,
@@ -101,6 +102,14 @@ describe('sendSignInCode', () => {
     await expect(sendCode(NEW_PHONE, '192.0.2.2')).resolves.toEqual({});
     server.clock.advanceTime(HOUR_MS);
     await expect(sendCode()).resolves.toEqual({});
+  });
+
+  test.each([
+    ['2001:db8:0:1::1', '2001:db8::1:a:b:c:d', true],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1', false],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2', false],
+  ])('%s and %s share a limit: %s', (firstIp, secondIp, isShared) => {
+    expect(getNetworkKey(firstIp) === getNetworkKey(secondIp)).toBe(isShared);
   });
 
   test('limits the total for a day', async () => {

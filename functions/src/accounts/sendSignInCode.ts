@@ -6,6 +6,7 @@ import type { Handler } from '../core/handler';
 import { logError } from '../core/log';
 import { requirePort } from '../core/server';
 import { runTransaction, type Transaction } from '../core/transaction';
+import { getNetworkKey } from './getNetworkKey';
 import { hashText } from './hashText';
 import { issueCode } from './signInCodes';
 
@@ -43,7 +44,7 @@ export const sendSignInCode: Handler<'sendSignInCode'> = async (
   const smsSender = requirePort(server, 'smsSender');
   const code = await runTransaction(server, async (tx) => {
     const issuedCode = await issueCode(tx, phone);
-    await consumeRateLimit(tx, hashText(caller.ip), IP_LIMIT);
+    await consumeRateLimit(tx, hashText(getNetworkKey(caller.ip)), IP_LIMIT);
     // Last, so that a caller who is past another limit never locks the shared counter.
     await consumeRateLimit(tx, 'total', TOTAL_LIMIT);
     return issuedCode;
