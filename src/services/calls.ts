@@ -14,7 +14,12 @@ const UPLOAD_TIMEOUT_MS = 90 * SECOND_MS;
 function toFailure(error: unknown): Failure {
   const isRefusal =
     error instanceof FunctionsError && error.code === 'functions/failed-precondition';
-  return isRefusal ? (error.details as Failure) : { code: 'outcome_unknown', params: {} };
+  if (!isRefusal) return { code: 'outcome_unknown', params: {} };
+  const refusal = error.details as Failure;
+  // If the SDK cannot refresh an expired token, it sends the call without one.
+  const hasRefreshFailed =
+    refusal.code === 'unauthenticated' && getFirebase().auth.currentUser !== null;
+  return hasRefreshFailed ? { code: 'offline', params: {} } : refusal;
 }
 
 export async function callFunction<Name extends CallableName>(
