@@ -1,13 +1,15 @@
 import { isBookedRental } from '@ayari/domain/rentals/lifecycle';
-import { liveRentalsResource } from '../../redux/api/rentals';
+import { latestNoticeResource } from '../../redux/api/notices';
+import { liveRentalsResource, rentalPlateResource } from '../../redux/api/rentals';
 import { useCurrentUser } from '../useCurrentUser';
+import { usePrefetch } from '../usePrefetch';
 import { useResource } from '../useResource';
-import { useRentalPlate } from './useRentalPlate';
 
-/** Keeps offline copies of the user's live rentals, and of the plate of the next borrowed car. */
+/** Keeps offline copies of the rentals that the user borrows, and of the next one's plate. */
 export function useSavedRentals(): void {
   const uid = useCurrentUser().id;
-  useResource(liveRentalsResource, { uid, role: 'owner' });
-  const borrowed = useResource(liveRentalsResource, { uid, role: 'borrower' });
-  useRentalPlate(borrowed.data?.find(isBookedRental));
+  // Whatever the owner or a deadline does to a rental sends the borrower a notice.
+  const version = useResource(latestNoticeResource, uid).data?.[0]?.id ?? '';
+  const rentals = usePrefetch(liveRentalsResource, { uid, role: 'borrower' }, { version });
+  usePrefetch(rentalPlateResource, rentals?.find(isBookedRental)?.id ?? null, { version });
 }

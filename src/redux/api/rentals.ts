@@ -1,3 +1,4 @@
+import { MAX_BADGE_COUNT } from '../../constants/badges';
 import {
   buildLiveRentalsQuery,
   buildPastRentalsQuery,
@@ -19,5 +20,5 @@ export const pastRentalsResource = defineLiveList('pastRentals', buildPastRental
 });
 export const rentalRequestsResource = defineLiveList('rentalRequests', buildRentalRequestsQuery, {
   savedCount: 1,
-  pageSize: RENTAL_PAGE_SIZE,
+  pageSize: MAX_BADGE_COUNT + 1,
 });

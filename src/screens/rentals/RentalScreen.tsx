@@ -21,6 +21,8 @@ import { ShortfallButton } from '../../components/rentals/ShortfallButton';
 import { useRental } from '../../hooks/rentals/useRental';
 import { useRentalView } from '../../hooks/rentals/useRentalView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useResource } from '../../hooks/useResource';
+import { liveRentalsResource } from '../../redux/api/rentals';
 import type { Loadable } from '../../types/loadable';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -29,6 +31,8 @@ function RentalDetail({ rental, loadable }: { rental: Rental; loadable: Loadable
   const navigation = useAppNavigation();
   const view = useRentalView(rental);
   const { actions, phase, role, otherParty } = view;
+  // Keeps the list's offline copy in step with what the user does on this screen.
+  useResource(liveRentalsResource, { uid: rental[role].id, role });
 
   function openRating() {
     navigation.navigate('Rate', {
