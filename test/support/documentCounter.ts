@@ -3,6 +3,11 @@ export interface DocumentCounts {
   writeCount: number;
 }
 
+interface GrpcCall {
+  argument?: { documents?: string[]; writes?: object[] };
+  methodDefinition: { path: string; responseDeserialize: (bytes: Buffer) => { document?: object } };
+}
+
 /**
  * Counts documents as Firestore bills them, by observing a client's gRPC calls.
  * Pass `settings` to that client's constructor.
@@ -10,7 +15,7 @@ export interface DocumentCounts {
 export function createDocumentCounter() {
   const counts: DocumentCounts = { readCount: 0, writeCount: 0 };
 
-  function observeCall(call) {
+  function observeCall(call: GrpcCall) {
     const { argument: request, methodDefinition } = call;
     counts.readCount += request?.documents?.length ?? 0;
     counts.writeCount += request?.writes?.length ?? 0;
