@@ -107,6 +107,16 @@ test("a cross-border trip offers each country's number instead of dialling", asy
   expect(Linking.openURL).toHaveBeenCalledWith('tel:191');
 });
 
+test("the SMS of a cross-border trip names each country's number", async () => {
+  await renderTrip({ ride: buildRide({}, { stops: buildStops(TOWN_IDS.lagos, TOWN_IDS.accra) }) });
+  await holdSos();
+  await pressButton('Text my contacts');
+  expect(sendSMSAsync).toHaveBeenCalledWith(
+    [MAMA.phone],
+    expect.stringContaining('112 (Nigeria), 191 (Ghana)'),
+  );
+});
+
 test('the shared trip has the plate and not the boarding code', async () => {
   const share = jest.spyOn(Share, 'share');
   await renderTrip();

@@ -7,16 +7,13 @@ import { useTrustedContacts } from '../../hooks/safety/useTrustedContacts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShareText } from '../../hooks/useShareText';
 import { refreshPosition } from '../../services/emergency';
-import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
 import { MenuRow } from '../common/MenuRow';
 import { Section } from '../common/Section';
-import { EmergencyCallCard } from './EmergencyCallCard';
 import { LocationPermissionRow } from './LocationPermissionRow';
 import { SosButton } from './SosButton';
-import { SosMessageCard } from './SosMessageCard';
+import { SosSheet } from './SosSheet';
 
 interface SafetyPanelProps {
   /** Where the trip starts. */
@@ -36,7 +33,6 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
   const contacts = useTrustedContacts();
   const [isSosVisible, setIsSosVisible] = useState(false);
   const countries = [...new Set([country, ...routeCountries])];
-  const emergencyNumber = getEmergencyNumber(country);
 
   // SOS never waits for GPS, so the system needs a recent position before it is triggered.
   useEffect(() => void refreshPosition(), []);
@@ -44,7 +40,7 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
   function triggerSos() {
     setIsSosVisible(true);
     // Only the user knows which side of a border she is on.
-    if (countries.length === 1) dialNumber(emergencyNumber);
+    if (countries.length === 1) dialNumber(getEmergencyNumber(country));
   }
 
   return (
@@ -59,7 +55,7 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
           label={t('panel.share')}
           onPress={() => shareText(tripText)}
         />
-        <SosButton emergencyNumber={emergencyNumber} onTrigger={triggerSos} />
+        <SosButton onTrigger={triggerSos} />
         {contacts.data?.length === 0 && (
           <MenuRow
             icon="account-heart-outline"
@@ -70,17 +66,13 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
         )}
         <LocationPermissionRow />
       </Card>
-      <BottomSheet
-        visible={isSosVisible}
-        title={t('sos.title')}
-        onClose={() => setIsSosVisible(false)}
-      >
-        <Callout tone="warning" message={t('sos.notSent')} />
-        {countries.map((code) => (
-          <EmergencyCallCard key={code} country={code} />
-        ))}
-        <SosMessageCard country={country} tripText={tripText} />
-      </BottomSheet>
+      {isSosVisible && (
+        <SosSheet
+          countries={countries}
+          tripText={tripText}
+          onClose={() => setIsSosVisible(false)}
+        />
+      )}
     </Section>
   );
 }

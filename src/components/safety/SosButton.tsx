@@ -18,13 +18,8 @@ const HOLD_MS = 1000;
 /** The fill is a progress indicator, so it also runs under reduced motion. */
 const FILL_TIMING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
-interface SosButtonProps {
-  emergencyNumber: string;
-  onTrigger: () => void;
-}
-
 /** A hold triggers it. A tap, which is all that a screen reader or a keyboard sends, asks first. */
-export function SosButton({ emergencyNumber, onTrigger }: SosButtonProps) {
+export function SosButton({ onTrigger }: { onTrigger: () => void }) {
   const { t } = useTranslation('safety');
   const confirm = useConfirm();
   const [isHeld, setIsHeld] = useState(false);
@@ -49,7 +44,7 @@ export function SosButton({ emergencyNumber, onTrigger }: SosButtonProps) {
   async function confirmTrigger() {
     const isConfirmed = await confirm({
       title: t('sos.confirmTitle'),
-      message: t('sos.confirmMessage', { number: emergencyNumber }),
+      message: t('sos.confirmMessage'),
       confirmLabel: t('sos.confirm'),
       icon: 'alarm-light-outline',
       tone: 'danger',

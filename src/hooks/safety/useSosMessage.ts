@@ -1,4 +1,5 @@
-import type { CountryCode } from '@ayari/domain/places/countries';
+import { getCountryName, type CountryCode } from '@ayari/domain/places/countries';
+import { getEmergencyNumber } from '@ayari/domain/safety/emergencyNumbers';
 import { getMapUrl, getPositionAge } from '@ayari/domain/safety/position';
 import { simplifyForSms } from '@ayari/domain/safety/smsText';
 import { useEffect, useState } from 'react';
@@ -7,8 +8,8 @@ import { AppState } from 'react-native';
 import { refreshPosition } from '../../services/emergency';
 import { getLastKnownPosition, type Position } from '../../services/location';
 import { useCurrentUser } from '../useCurrentUser';
+import { useLanguage } from '../useLanguage';
 import { useNow } from '../useNow';
-import { useEmergencyLine } from './useEmergencyLine';
 
 /** The cached position, replaced by a GPS fix if one arrives. */
 function useLastKnownPosition(): Position | null {
@@ -30,12 +31,15 @@ function useLastKnownPosition(): Position | null {
 }
 
 /** The message is complete from the first render, with or without a position. */
-export function useSosMessage(country: CountryCode, tripText: string): string {
+export function useSosMessage(countries: CountryCode[], tripText: string): string {
   const { t } = useTranslation('safety');
   const user = useCurrentUser();
   const nowMs = useNow();
   const position = useLastKnownPosition();
-  const emergencyLine = useEmergencyLine(country);
+  const language = useLanguage();
+  const numbers = countries.map(
+    (country) => `${getEmergencyNumber(country)} (${getCountryName(country, language)})`,
+  );
 
   function describePosition(): string {
     if (!position) return t('sos.message.noPosition');
@@ -50,7 +54,7 @@ export function useSosMessage(country: CountryCode, tripText: string): string {
     t('sos.message.opening', { name: user.display_name }),
     describePosition(),
     tripText,
-    t('sos.message.closing', emergencyLine),
+    t('sos.message.closing', { numbers: numbers.join(', ') }),
   ];
   return simplifyForSms(lines.join('\n'));
 }

@@ -17,8 +17,7 @@ export const safety = {
     hold: 'Hold for SOS',
     holding: 'Keep holding',
     confirmTitle: 'Do you need help now?',
-    confirmMessage:
-      'SOS opens your dialler on {{number}} and prepares a text for people you trust.',
+    confirmMessage: 'SOS prepares an emergency call and a text for people you trust.',
     confirm: 'Open SOS',
     notSent:
       'Ayari has not called or texted anyone. You make the call and send the text. Neither needs data.',
@@ -36,7 +35,7 @@ export const safety = {
       opening: 'SOS. I need help. This is {{name}}.',
       position: 'My position {{age}}: {{url}}',
       noPosition: 'My phone has no position to send.',
-      closing: 'If I do not answer, call {{number}} ({{country}}).',
+      closing: 'If I do not answer, call {{numbers}}.',
     },
     age: {
       now: 'just now',

@@ -20,7 +20,7 @@ export const safety: Translation<typeof english> = {
     hold: 'Maintenir pour SOS',
     holding: 'Maintenez encore',
     confirmTitle: 'Avez-vous besoin d’aide maintenant\u00a0?',
-    confirmMessage: 'SOS ouvre le téléphone sur le {{number}} et prépare un SMS pour vos proches.',
+    confirmMessage: 'SOS prépare un appel d’urgence et un SMS pour vos proches.',
     confirm: 'Ouvrir SOS',
     notSent:
       'Ayari n’a appelé ni prévenu personne. C’est à vous d’appeler et d’envoyer le SMS, sans données mobiles.',
@@ -39,7 +39,7 @@ export const safety: Translation<typeof english> = {
       opening: 'SOS. J’ai besoin d’aide. C’est {{name}}.',
       position: 'Ma position {{age}}\u00a0: {{url}}',
       noPosition: 'Mon téléphone n’a pas de position à envoyer.',
-      closing: 'Si je ne réponds pas, appelez le {{number}} ({{country}}).',
+      closing: 'Si je ne réponds pas, appelez le {{numbers}}.',
     },
     age: {
       now: 'à l’instant',

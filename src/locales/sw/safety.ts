@@ -20,8 +20,7 @@ export const safety: Translation<typeof english> = {
     hold: 'Shikilia kwa SOS',
     holding: 'Endelea kushikilia',
     confirmTitle: 'Unahitaji msaada sasa?',
-    confirmMessage:
-      'SOS hufungua simu kwenye namba {{number}} na kuandaa SMS kwa watu unaowaamini.',
+    confirmMessage: 'SOS huandaa simu ya dharura na SMS kwa watu unaowaamini.',
     confirm: 'Fungua SOS',
     notSent:
       'Ayari haijampigia wala kumtumia mtu ujumbe. Ni wewe unayepiga na kutuma SMS. Huhitaji data.',
@@ -39,7 +38,7 @@ export const safety: Translation<typeof english> = {
       opening: 'SOS. Nahitaji msaada. Ni mimi {{name}}.',
       position: 'Mahali nilipokuwa {{age}}: {{url}}',
       noPosition: 'Simu yangu haijui nilipo.',
-      closing: 'Nisipojibu, piga {{number}} ({{country}}).',
+      closing: 'Nisipojibu, piga {{numbers}}.',
     },
     age: {
       now: 'sasa hivi',
