@@ -151,6 +151,5 @@ export type RideRefusalCode =
   | 'seats_below_taken'
   | 'ride_not_departed'
   | 'ride_departed'
-  | 'passenger_insufficient_funds'
   | 'boarding_code_wrong'
   | 'boarding_code_locked';

@@ -55,7 +55,7 @@ export const trips: Translation<typeof english> = {
     emptyMessage: 'Nous vous préviendrons dès la première réservation.',
     message: 'Écrire à {{name}}',
     rate: 'Noter ce passager',
-    cancel: 'Annuler',
+    cancel: 'Annuler la réservation',
     cancelTitle: 'Annuler cette réservation ?',
     cancelMessage: '{{name}} récupère {{amount}}. L’annulation figurera sur votre profil.',
     cancelConfirm: 'Annuler et rembourser',
@@ -65,7 +65,7 @@ export const trips: Translation<typeof english> = {
       'Annulation dans les 24 heures avant le départ : {{amount}} s’ajoute à vos gains.',
   },
   boarding: {
-    enter: 'Saisir le code d’embarquement',
+    enter: 'Saisir son code',
     title: 'Code d’embarquement',
     prompt:
       'Demandez à {{name}} le code de sa réservation. Facultatif, il atteste votre rencontre.',

@@ -37,6 +37,10 @@ interface OfferFormProps {
   onSubmit: (offer: Offer) => Promise<void>;
 }
 
+function hasOptionSet({ isSoldByLeg, isRepeated, instant_booking, stops }: OfferValues): boolean {
+  return isSoldByLeg || isRepeated || instant_booking || stops.some((stop) => stop.meeting_point);
+}
+
 function hasOptionError({ stops, legPriceTexts, repeat }: FieldErrors<OfferValues>): boolean {
   return Boolean(
     legPriceTexts ?? repeat ?? stops?.some?.((stop) => stop?.meeting_point ?? stop?.offset_minutes),
@@ -52,9 +56,7 @@ export function OfferForm({ form, title, editedRide, notice, command, onSubmit }
   const [wasBooked] = useState(takenSeatCount > 0);
   const isLocked = wasBooked && takenSeatCount > 0;
   // An option that is already on must not be published unseen.
-  const [isExpanded, setIsExpanded] = useState(() =>
-    form.getValues(['isSoldByLeg', 'isRepeated', 'instant_booking']).includes(true),
-  );
+  const [isExpanded, setIsExpanded] = useState(() => hasOptionSet(form.getValues()));
 
   function submitOffer() {
     Keyboard.dismiss();
