@@ -1,6 +1,7 @@
 import { upcomingBookingsResource } from '../../redux/api/rides';
 import { upcomingTripCardsResource } from '../../redux/api/riding';
 import { useCurrentUser } from '../useCurrentUser';
+import { usePrefetch } from '../usePrefetch';
 import { useResource } from '../useResource';
 
 const PREFETCHED_CARD_COUNT = 5;
@@ -12,5 +13,7 @@ export function useTripCardPrefetch(): void {
     .filter((booking) => booking.status === 'accepted')
     .slice(0, PREFETCHED_CARD_COUNT)
     .map((booking) => booking.id);
-  useResource(upcomingTripCardsResource, bookingIds.length > 0 ? { uid, bookingIds } : null);
+  // A card's plate and code never change, so only another set of bookings needs a read.
+  const arg = bookingIds.length > 0 ? { uid, bookingIds } : null;
+  usePrefetch(upcomingTripCardsResource, arg, { version: bookingIds.join() });
 }
