@@ -41,7 +41,10 @@ function listConditions(node: ts.Expression): ts.Expression[] {
   return [node];
 }
 
-/** Each condition becomes the constant that allows the most. An upper bound is also raised by one. */
+/**
+ * Each condition becomes the constant that allows the most. An upper bound is also raised by one,
+ * and a check of identity also becomes a check of sign-in.
+ */
 function listEdits(node: ts.Expression, isNegated: boolean): Edit[] {
   const edits = [{ node, replacement: String(!isNegated) }];
   if (
@@ -49,6 +52,9 @@ function listEdits(node: ts.Expression, isNegated: boolean): Edit[] {
     node.operatorToken.kind === ts.SyntaxKind.LessThanEqualsToken
   ) {
     edits.push({ node: node.right, replacement: `${node.right.getText()} + 1` });
+  }
+  if (ts.isCallExpression(node) && ['isUser', 'isMember'].includes(node.expression.getText())) {
+    edits.push({ node, replacement: 'isSignedIn()' });
   }
   return edits;
 }
