@@ -107,7 +107,6 @@ export type RentalRefusalCode =
   | 'car_overdue'
   | 'car_has_rentals'
   | 'already_requested'
-  | 'borrower_insufficient_funds'
   | 'handover_too_early'
   | 'handover_unconfirmed'
   | 'already_recorded';

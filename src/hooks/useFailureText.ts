@@ -22,7 +22,9 @@ export function useFailureText(): (failure: Failure) => string {
       const entries = Object.keys(params).map(
         (name) => [name, formatParam(name, params, language)] as const,
       );
-      return t(code, { replace: Object.fromEntries(entries) });
+      // `payer` selects the text for a driver or an owner, such as `insufficient_funds_passenger`.
+      const context = params.payer?.toString();
+      return t(code, { context, replace: Object.fromEntries(entries) });
     },
     [t, language],
   );

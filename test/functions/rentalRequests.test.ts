@@ -161,7 +161,7 @@ test('insufficient funds at approval keep the request and notify the borrower on
   const { car, borrower } = await createCarAndBorrower({ daily_rate: 30_000 });
   const request = await requestTestRental(server, borrower.id, car, buildDateRange(START_MS, 5, 7));
   await approveTestRental(server, await requestTestRental(server, borrower.id, car));
-  const refusal = { code: 'borrower_insufficient_funds' };
+  const refusal = { code: 'insufficient_funds', params: { payer: 'borrower' } };
   await expect(approveTestRental(server, request)).rejects.toMatchObject(refusal);
   await expect(approveTestRental(server, request)).rejects.toMatchObject(refusal);
   expect(await server.getDocument('rentals', request.id)).toMatchObject({

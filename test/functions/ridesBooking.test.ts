@@ -245,12 +245,12 @@ describe('a passenger who spent the fare after requesting', () => {
 
   test('the refusal does not reveal her balance to the driver', async () => {
     const { refusal } = await setUpUnfundedRequest();
-    expect([refusal.code, refusal.params]).toEqual(['passenger_insufficient_funds', {}]);
+    expect([refusal.code, refusal.params]).toEqual(['insufficient_funds', { payer: 'passenger' }]);
   });
 
   test('she is notified of the shortfall once', async () => {
     const { booking, passenger } = await setUpUnfundedRequest();
-    await expect(acceptBooking(server, booking)).rejects.toThrow('passenger_insufficient_funds');
+    await expect(acceptBooking(server, booking)).rejects.toThrow('insufficient_funds');
     expect(await server.listDocuments('notices', { kind: 'booking_needs_funds' })).toMatchObject([
       { user_id: passenger.id, params: { amount: 500 } },
     ]);

@@ -49,7 +49,7 @@ async function approveRequest(tx: Transaction, request: Rental): Promise<object 
     await notifyParty(tx, request, 'borrower', 'rental_funds_needed');
   }
   // Returned, so that the notice is committed. It has no amount: the balance is private.
-  return new Refusal('borrower_insufficient_funds');
+  return new Refusal('insufficient_funds', { payer: 'borrower' });
 }
 
 export const respondRental: Handler<'respondRental'> = async (tx, owner, input) => {

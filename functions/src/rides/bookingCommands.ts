@@ -42,7 +42,7 @@ async function acceptRequest(tx: Transaction, booking: Booking): Promise<object 
     await notifyPassenger(tx, booking, 'booking_needs_funds', shortfall);
   }
   // Returned, so that the notice is committed. It has no amount: the balance is private.
-  return new Refusal('passenger_insufficient_funds');
+  return new Refusal('insufficient_funds', { payer: 'passenger' });
 }
 
 export const respondBooking: Handler<'respondBooking'> = async (tx, driver, input) => {

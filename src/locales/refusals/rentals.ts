@@ -1,7 +1,7 @@
 import type { RentalRefusalCode } from '@ayari/domain/rentals/contract';
 import type { RefusalTexts } from './refusalTexts';
 
-export const rentalRefusals: RefusalTexts<RentalRefusalCode> = {
+export const rentalRefusals: RefusalTexts<RentalRefusalCode | 'insufficient_funds_borrower'> = {
   overlap: {
     en: 'These dates overlap days that are already taken. Choose other dates.',
     fr: 'Ces dates chevauchent des jours déjà pris. Choisissez d’autres dates.',
@@ -72,7 +72,7 @@ export const rentalRefusals: RefusalTexts<RentalRefusalCode> = {
     fr: 'Vous avez déjà demandé cette voiture pour certains de ces jours. Voir Demandes de location.',
     sw: 'Tayari umeomba gari hili kwa baadhi ya siku hizi. Angalia Maombi ya kukodi.',
   },
-  borrower_insufficient_funds: {
+  insufficient_funds_borrower: {
     en: 'The borrower’s wallet is short. We have asked them to top up, and the request stays open.',
     fr: 'Le solde de l’emprunteur est insuffisant. Nous lui avons demandé de recharger ; la demande reste ouverte.',
     sw: 'Pochi ya mkodishwaji haitoshi. Tumemwomba aongeze pesa, na ombi bado liko wazi.',

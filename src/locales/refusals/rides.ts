@@ -1,7 +1,7 @@
 import type { RideRefusalCode } from '@ayari/domain/rides/contract';
 import type { RefusalTexts } from './refusalTexts';
 
-export const rideRefusals: RefusalTexts<RideRefusalCode> = {
+export const rideRefusals: RefusalTexts<RideRefusalCode | 'insufficient_funds_passenger'> = {
   stop_repeated: {
     en: '{{town}} is on the route twice, counting its suburbs. Keep one stop there.',
     fr: '{{town}} figure deux fois sur le trajet, banlieue comprise. Gardez-y un seul arrêt.',
@@ -92,7 +92,7 @@ export const rideRefusals: RefusalTexts<RideRefusalCode> = {
     fr: 'Ce trajet est parti : vous ne pouvez plus annuler. Si personne n’est venu, signalez un problème.',
     sw: 'Safari hii imeondoka, kwa hiyo huwezi kughairi. Kama dereva hakufika, ripoti tatizo.',
   },
-  passenger_insufficient_funds: {
+  insufficient_funds_passenger: {
     en: 'The passenger needs to top up first, and we have told them. The request stays open.',
     fr: 'Cette personne doit d’abord recharger son portefeuille, et nous l’avons prévenue. La demande reste ouverte.',
     sw: 'Abiria anahitaji kuongeza pesa kwanza, na tumemjulisha. Ombi bado liko wazi.',
