@@ -197,8 +197,10 @@ describe('after the handover', () => {
     ['returned', false],
   ] as const)('hasUnfinishedRentals for status %s is %s', async (status, expected) => {
     const { owner, borrower } = await setUpRental(server, status);
-    expect(await hasUnfinishedRentals(server, owner.id)).toBe(expected);
-    expect(await hasUnfinishedRentals(server, borrower.id)).toBe(expected);
+    expect(await runTransaction(server, (tx) => hasUnfinishedRentals(tx, owner.id))).toBe(expected);
+    expect(await runTransaction(server, (tx) => hasUnfinishedRentals(tx, borrower.id))).toBe(
+      expected,
+    );
   });
 });
 

@@ -1,6 +1,7 @@
 import { createTombstone } from '@ayari/domain/accounts/tombstone';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { runTransaction } from '../../functions/src/core/transaction';
 import { hasUnfinishedRides } from '../../functions/src/rides/unfinished';
 import { cancelWomenOnlyTrips } from '../../functions/src/rides/womenOnly';
 import {
@@ -144,7 +145,11 @@ describe('account changes', () => {
   }
 
   const checkUnfinishedRides = ({ driver, passenger }) =>
-    Promise.all([driver, passenger].map(({ id }) => hasUnfinishedRides(server, id)));
+    Promise.all(
+      [driver, passenger].map(({ id }) =>
+        runTransaction(server, (tx) => hasUnfinishedRides(tx, id)),
+      ),
+    );
 
   test('a new name reaches live rides and bookings', async () => {
     const { ride, booking, driver } = await setUpRequest(server);

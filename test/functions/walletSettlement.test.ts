@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { PROVIDER_DELAY_MS } from '../../dev/standIns/providerOrders';
 import { createWebhookRequest, deliverCallbacks } from '../../dev/standIns/providerWebhooks';
+import { runTransaction } from '../../functions/src/core/transaction';
 import { hasPendingPayments } from '../../functions/src/wallet/unfinished';
 import { handleWebhook } from '../../functions/src/wallet/webhooks';
 import { createTestServer } from '../support/testServer';
@@ -91,7 +92,7 @@ describe.each(OPERATIONS)('$name', (operation) => {
   test('stays pending after a timeout', async () => {
     server.setBehavior(provider, 'time_out_after_delivery');
     await startOperation();
-    expect(await hasPendingPayments(server, uid)).toBe(true);
+    expect(await runTransaction(server, (tx) => hasPendingPayments(tx, uid))).toBe(true);
   });
 
   test('stays pending while status requests fail', async () => {
@@ -107,7 +108,7 @@ describe.each(OPERATIONS)('$name', (operation) => {
     await startOperation();
     server.clock.advanceTime(PROVIDER_DELAY_MS);
     await deliverCallbacks(server, server.store);
-    expect(await hasPendingPayments(server, uid)).toBe(false);
+    expect(await runTransaction(server, (tx) => hasPendingPayments(tx, uid))).toBe(false);
     expect(server.listPushes(uid)).toHaveLength(1);
   });
 
@@ -171,9 +172,9 @@ describe.each(OPERATIONS)('$name', (operation) => {
   });
 
   test('is not submitted by an instance that resumes after the refund', async () => {
-    const runTransaction = server.db.runTransaction.bind(server.db);
+    const runNativeTransaction = server.db.runTransaction.bind(server.db);
     vi.spyOn(server.db, 'runTransaction').mockImplementationOnce(async (callback) => {
-      const result = await runTransaction(callback);
+      const result = await runNativeTransaction(callback);
       await advanceProviders(server, UNKNOWN_REFERENCE_TIMEOUT_MS);
       return result;
     });

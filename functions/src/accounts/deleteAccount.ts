@@ -8,7 +8,6 @@ import { getMinimumWithdrawal } from '@ayari/domain/wallet/withdrawals';
 import { getCollection, scanDocuments } from '../core/collections';
 import type { Handler } from '../core/handler';
 import type { Transaction } from '../core/transaction';
-import { getUsage } from '../core/usage';
 import { saveUser } from '../core/users';
 import { getBalance } from '../ledger';
 import { hasUnfinishedRentals } from '../rentals/unfinished';
@@ -21,11 +20,9 @@ import { deleteSignUp } from './signUps';
 type Forfeits = ParsedInput<'deleteAccount'>['forfeits'];
 
 async function requireNothingUnfinished(tx: Transaction, uid: string): Promise<void> {
-  // Each new offer or request writes `usage`, so its lock holds them back during the queries below.
-  await getUsage(tx, uid);
-  if (await hasUnfinishedRides(tx.server, uid)) throw new Refusal('rides_remain');
-  if (await hasUnfinishedRentals(tx.server, uid)) throw new Refusal('rentals_remain');
-  if (await hasPendingPayments(tx.server, uid)) throw new Refusal('payment_remains');
+  if (await hasUnfinishedRides(tx, uid)) throw new Refusal('rides_remain');
+  if (await hasUnfinishedRentals(tx, uid)) throw new Refusal('rentals_remain');
+  if (await hasPendingPayments(tx, uid)) throw new Refusal('payment_remains');
 }
 
 async function closeBalance(tx: Transaction, uid: string, currency: Currency, forfeits: Forfeits) {

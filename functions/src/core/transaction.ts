@@ -2,6 +2,7 @@ import type { CollectionName, Collections } from '@ayari/domain/collections';
 import { Refusal } from '@ayari/domain/errors';
 import type {
   DocumentReference,
+  Query,
   Transaction as FirestoreTransaction,
 } from 'firebase-admin/firestore';
 import { getCollection } from './collections';
@@ -58,6 +59,15 @@ export class Transaction {
       this.#documents.set(reference.path, document);
     }
     return this.#documents.get(reference.path) as Promise<Document | undefined>;
+  }
+
+  /**
+   * Locks the whole range of each query, so that no match can appear before the commit. That blocks
+   * more writers than a read by id does, and the result ignores this transaction's own writes.
+   */
+  async hasMatch(queries: Query<unknown>[]): Promise<boolean> {
+    const snapshots = await Promise.all(queries.map((query) => this.#native.get(query.limit(1))));
+    return snapshots.some((snapshot) => !snapshot.empty);
   }
 
   /** Replaces the document at `reference`; `undefined` deletes it. */

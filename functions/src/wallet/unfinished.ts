@@ -1,16 +1,13 @@
 import { OPERATION_COLLECTION_NAMES } from '@ayari/domain/wallet/operations';
 import { getCollection } from '../core/collections';
-import type { Server } from '../core/server';
+import type { Transaction } from '../core/transaction';
 
-export async function hasPendingPayments({ db }: Server, uid: string): Promise<boolean> {
-  const snapshots = await Promise.all(
+export function hasPendingPayments(tx: Transaction, uid: string): Promise<boolean> {
+  return tx.hasMatch(
     OPERATION_COLLECTION_NAMES.map((name) =>
-      getCollection(db, name)
+      getCollection(tx.server.db, name)
         .where('user_id', '==', uid)
-        .where('status', '==', 'pending')
-        .limit(1)
-        .get(),
+        .where('status', '==', 'pending'),
     ),
   );
-  return snapshots.some((snapshot) => !snapshot.empty);
 }
