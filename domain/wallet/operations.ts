@@ -26,8 +26,8 @@ export const SUBMISSION_WINDOW_MS = MINUTE_MS;
  */
 export const UNKNOWN_REFERENCE_TIMEOUT_MS = 15 * MINUTE_MS;
 
-/** A success is checked once more after this delay, in case a reversal's webhook was lost. */
-export const REVERSAL_CHECK_DELAY_MS = DAY_MS;
+/** A result is checked again after this delay: the webhook of a reversal or a late payment can be lost. */
+export const FINAL_CHECK_DELAY_MS = DAY_MS;
 
 const MIN_CHECK_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_CHECK_INTERVAL_MS = 6 * HOUR_MS;

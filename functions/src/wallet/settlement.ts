@@ -6,7 +6,7 @@ import type { AnyOperation, OperationCollection } from '@ayari/domain/wallet/doc
 import {
   getNextCheckMs,
   OPERATION_COLLECTIONS,
-  REVERSAL_CHECK_DELAY_MS,
+  FINAL_CHECK_DELAY_MS,
 } from '@ayari/domain/wallet/operations';
 import { sendNotice } from '../core/notices';
 import { openReport, resolveReport } from '../core/reports';
@@ -31,10 +31,11 @@ function reportOperation(
   operation: AnyOperation,
   category: ReportCategory,
   reason: string,
+  id = getReportId(operation, category),
 ) {
   const { kind, reference, amount, currency } = operation;
   return openReport(tx, {
-    id: getReportId(operation, category),
+    id,
     category,
     reporter_id: null,
     target_user: operation.user_id,
@@ -124,12 +125,30 @@ async function applyOutcome(
   }
 }
 
-function getDueMs(operation: AnyOperation, outcome: Outcome, nowMs: number): number | null {
+function getDueMs(
+  operation: AnyOperation,
+  { hasChanged, hasStatus }: { hasChanged: boolean; hasStatus: boolean },
+  nowMs: number,
+): number | null {
   if (operation.status === 'pending') return getNextCheckMs(operation.created_at, nowMs);
-  if (outcome.type === 'succeeded') return nowMs + REVERSAL_CHECK_DELAY_MS;
-  // A repeated webhook must not cancel the scheduled check for a reversal.
-  const isCheckScheduled = operation.due_at !== null && operation.due_at > nowMs;
-  return outcome.type === 'unchanged' && isCheckScheduled ? operation.due_at : null;
+  if (operation.reversed_at !== null) return null;
+  if (hasChanged) return nowMs + FINAL_CHECK_DELAY_MS;
+  // A repeated webhook must not cancel the final check.
+  if (operation.due_at !== null && operation.due_at > nowMs) return operation.due_at;
+  return hasStatus ? null : getNextCheckMs(operation.created_at, nowMs);
+}
+
+/** Nobody can spend or repay the balance of a deleted account, so a moderator must resolve it. */
+async function reportDeletedAccount(tx: Transaction, operation: AnyOperation) {
+  if (!(await tx.find('users', operation.user_id))?.deleted_at) return;
+  const reason = 'The provider changed its result after the account was deleted.';
+  await reportOperation(
+    tx,
+    operation,
+    'payment_mismatch',
+    reason,
+    `deleted_account_${operation.id}`,
+  );
 }
 
 async function updatePendingReport(tx: Transaction, operation: AnyOperation) {
@@ -179,9 +198,11 @@ export function settleOperation(
     const before = await tx.get(collection, id);
     const outcome = getOutcome(before, status, tx.nowMs);
     const after = await applyOutcome(tx, before, outcome);
-    tx.set(collection, { ...after, due_at: getDueMs(after, outcome, tx.nowMs) });
-    if (before.status === 'pending') await updatePendingReport(tx, after);
     const hasChanged = after.status !== before.status || after.reversed_at !== before.reversed_at;
+    const dueMs = getDueMs(after, { hasChanged, hasStatus: status !== undefined }, tx.nowMs);
+    tx.set(collection, { ...after, due_at: dueMs });
+    if (before.status === 'pending') await updatePendingReport(tx, after);
+    else if (hasChanged) await reportDeletedAccount(tx, after);
     if (hasChanged && sendsNotice) await notifyUser(tx, after);
   });
 }
