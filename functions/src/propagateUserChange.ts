@@ -6,6 +6,7 @@ import type { Feature, Trigger } from './core/feature';
 import type { Server } from './core/server';
 import { runTransaction } from './core/transaction';
 import { FEATURES } from './features';
+import { cancelWomenOnlyTrips } from './rides/womenOnly';
 
 /** Runs every hook even if one throws, then rethrows so that the event is retried. */
 async function runFeatureHooks(runHook: (feature: Feature) => Promise<void> | undefined) {
@@ -25,7 +26,7 @@ function syncProfile(server: Server, uid: string): Promise<User | undefined> {
   });
 }
 
-/** Carries a change of name, standing or existence to every feature that holds the user's data. */
+/** Carries a change of name, gender, standing or existence to the features that depend on it. */
 export const propagateUserChange: Trigger<User> = {
   document: 'users/{uid}',
   async handle(server, { before, after }) {
@@ -33,7 +34,8 @@ export const propagateUserChange: Trigger<User> = {
     const hasStandingChanged =
       isActive(before) !== isActive(after) || before.deleted_at !== after.deleted_at;
     const hasSummaryChanged = !isDeepStrictEqual(toPersonSummary(before), toPersonSummary(after));
-    if (!hasStandingChanged && !hasSummaryChanged) return;
+    const isNoLongerFemale = before.gender === 'female' && after.gender !== 'female';
+    if (!hasStandingChanged && !hasSummaryChanged && !isNoLongerFemale) return;
 
     // Events arrive out of order, so the hooks act on the stored user and not on `after`.
     const user = await syncProfile(server, after.id);
@@ -43,6 +45,7 @@ export const propagateUserChange: Trigger<User> = {
       await deleteWhere(server.db, 'notices', 'user_id', user.id);
       return;
     }
+    if (isNoLongerFemale && user.gender !== 'female') await cancelWomenOnlyTrips(server, user.id);
     if (hasStandingChanged) {
       const hook = isActive(user) ? 'restoreUser' : 'suspendUser';
       await runFeatureHooks((feature) => feature[hook]?.(server, user.id));
