@@ -67,7 +67,9 @@ function decodeSnapshot(snapshot: DocumentSnapshot | undefined) {
 }
 
 function createTrigger(server: Server, region: Region, trigger: Trigger) {
-  return onDocumentWritten({ region, document: trigger.document, retry: true }, (event) =>
+  // The platform's maximum timeout: a suspension or an erasure visits all of a user's documents.
+  const options = { region, document: trigger.document, retry: true, timeoutSeconds: 540 };
+  return onDocumentWritten(options, (event) =>
     trigger.handle(server, {
       params: event.params,
       before: decodeSnapshot(event.data?.before),

@@ -6,12 +6,20 @@ import { logError } from './core/log';
 import type { Server } from './core/server';
 import { FEATURES } from './features';
 
-/** A run starts no new page after this long; the next run continues the backlog. */
-export const SWEEP_TIME_LIMIT_MS = 8 * MINUTE_MS;
+/**
+ * After this long, a run gives each remaining collection one page, and the next run continues.
+ * Cloud Scheduler abandons a run after three minutes, and would then start an overlapping one.
+ */
+export const SWEEP_TIME_LIMIT_MS = 2 * MINUTE_MS;
 
 export interface SweepCounts {
   processedCount: number;
   failedCount: number;
+}
+
+interface SweepRun {
+  counts: SweepCounts;
+  deadlineMs: number;
 }
 
 function groupIdsByLock(sweep: Sweep, page: Collections[CollectionName][]): string[][] {
@@ -23,7 +31,12 @@ function groupIdsByLock(sweep: Sweep, page: Collections[CollectionName][]): stri
   return [...groups.values()];
 }
 
-async function processIds(server: Server, sweep: Sweep, ids: string[], counts: SweepCounts) {
+async function processIds(
+  server: Server,
+  sweep: Sweep,
+  ids: string[],
+  { counts, deadlineMs }: SweepRun,
+) {
   for (const id of ids) {
     try {
       await sweep.process(server, id);
@@ -33,6 +46,8 @@ async function processIds(server: Server, sweep: Sweep, ids: string[], counts: S
       logError('sweep_failed', error, { collection: sweep.collection, id });
       counts.failedCount += 1;
     }
+    // One group can fill a page, and each of its documents can wait for a provider's timeout.
+    if (performance.now() > deadlineMs) return;
   }
 }
 
@@ -46,7 +61,9 @@ export async function runSweeps(server: Server): Promise<SweepCounts> {
       .orderBy('due_at');
     for await (const page of scanPages(dueQuery)) {
       const groups = groupIdsByLock(sweep, page);
-      await Promise.all(groups.map((ids) => processIds(server, sweep, ids, counts)));
+      await Promise.all(
+        groups.map((ids) => processIds(server, sweep, ids, { counts, deadlineMs })),
+      );
       // Checked after the page, so that a backlog in one collection never starves the next.
       if (performance.now() > deadlineMs) break;
     }

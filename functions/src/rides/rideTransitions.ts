@@ -2,16 +2,20 @@ import type { Booking, Ride } from '@ayari/domain/rides/documents';
 import { hasOpenDispute, isLiveBooking, RIDE_LIFECYCLE } from '@ayari/domain/rides/lifecycle';
 import { addRoutePrice, getRoutePriceId } from '@ayari/domain/rides/pricing';
 import { getStop } from '@ayari/domain/rides/route';
+import { getCollection } from '../core/collections';
+import type { Server } from '../core/server';
 import type { Transaction } from '../core/transaction';
 import { closeBooking, completeBooking } from './bookingTransitions';
 import { clearEarning, creditEarning, refundFare } from './fares';
 import { notifyDriver, notifyPassenger, notifyPassengerOfCancellation } from './notices';
 import { listManifestBookings, setRideStatus } from './storage';
 
-async function recordRoutePrice(tx: Transaction, ride: Ride): Promise<void> {
+/** Takes no lock, which every ride of the route would contend for. A lost price is harmless. */
+async function recordRoutePrice({ db }: Server, ride: Ride): Promise<void> {
   const id = getRoutePriceId(getStop(ride.stops, 0), getStop(ride.stops, -1), ride.currency);
-  const previousPrices = (await tx.find('routePrices', id))?.recent_prices ?? [];
-  tx.set('routePrices', { id, ...addRoutePrice(previousPrices, ride.price_per_seat) });
+  const reference = getCollection(db, 'routePrices').doc(id);
+  const previousPrices = (await reference.get()).data()?.recent_prices ?? [];
+  await reference.set({ id, ...addRoutePrice(previousPrices, ride.price_per_seat) });
 }
 
 async function payDriver(tx: Transaction, booking: Booking, completionMs: number): Promise<void> {
@@ -36,7 +40,7 @@ export async function applyRideCompletion(
     if (!hasOpenDispute(booking)) await payDriver(tx, booking, completionMs);
   }
   const manifest = await tx.get('rideManifests', ride.id);
-  if (manifest.completed_booking_count > 0) await recordRoutePrice(tx, ride);
+  if (manifest.completed_booking_count > 0) tx.afterCommit(() => recordRoutePrice(tx.server, ride));
 }
 
 /** Refunds every held fare, including the half kept from a late cancellation. */
