@@ -5,13 +5,13 @@ import { useBoardingCodeDelivery } from '../hooks/driving/useBoardingCodeDeliver
 import { useSavedRentals } from '../hooks/rentals/useSavedRentals';
 import { useTripCardPrefetch } from '../hooks/riding/useTripCardPrefetch';
 import { useOutboxDelivery } from '../hooks/chat/useOutboxDelivery';
-import { useWallet } from '../hooks/wallet/useWallet';
+import { useWalletPrefetch } from '../hooks/wallet/useWalletPrefetch';
 import { useLanguageSync } from '../hooks/accounts/useLanguageSync';
 
 /** Background work that runs while an active user is signed in, whichever screen is open. */
 export function ActiveSessionEffects() {
   useLanguageSync();
-  useWallet();
+  useWalletPrefetch();
   useOutboxDelivery();
   useTripCardPrefetch();
   useSavedRentals();

@@ -2,15 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
 import { Text } from './Text';
 
-const MAX_DISPLAYED_COUNT = 99;
-
 /** Renders nothing when `count` is zero. */
-export function CountBadge({ count }: { count: number }) {
+export function CountBadge({ count, maxCount = 99 }: { count: number; maxCount?: number }) {
   if (count <= 0) return null;
   return (
     <View style={styles.badge}>
       <Text variant="overline" tone="onAccent" maxFontSizeMultiplier={1.4} style={styles.count}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {count > maxCount ? `${maxCount}+` : count}
       </Text>
     </View>
   );

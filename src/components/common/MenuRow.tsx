@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_BADGE_COUNT } from '../../constants/badges';
 import { opacities, spacing } from '../../constants/theme';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
@@ -19,7 +20,7 @@ export function MenuRow({ badgeCount = 0, right, onPress, disabled, ...labelProp
   const content = (
     <>
       <RowLabel {...labelProps} />
-      <CountBadge count={badgeCount} />
+      <CountBadge count={badgeCount} maxCount={MAX_BADGE_COUNT} />
       {right ?? (onPress && <Icon name="chevron-right" tone="muted" />)}
     </>
   );

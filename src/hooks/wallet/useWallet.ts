@@ -1,16 +1,20 @@
 import type { WalletTx } from '@ayari/domain/wallet/documents';
 import { getHistoryState } from '@ayari/domain/wallet/history';
-import { historyResource, pendingDebitsResource, rechargesResource } from '../../redux/api/wallet';
+import {
+  historyResource,
+  latestTokensResource,
+  pendingDebitsResource,
+} from '../../redux/api/wallet';
 import { useCurrentUser } from '../useCurrentUser';
 import { useResource } from '../useResource';
 import { useBalances } from './useBalances';
 
-/** Subscribes to everything that the wallet shows offline, which keeps its saved copies current. */
+/** Everything that the wallet shows offline. `useWalletPrefetch` keeps the copies current. */
 export function useWallet() {
   const uid = useCurrentUser().id;
   const balances = useBalances();
   const history = useResource(historyResource, uid);
-  const electricity = useResource(rechargesResource, { uid, kind: 'electricity' });
+  const electricity = useResource(latestTokensResource, { uid, kind: 'electricity' });
   const pendingRecharges = useResource(pendingDebitsResource, { uid, collection: 'recharges' });
   const pendingWithdrawals = useResource(pendingDebitsResource, { uid, collection: 'withdrawals' });
   const pendingDebits = [...(pendingRecharges.data ?? []), ...(pendingWithdrawals.data ?? [])];

@@ -29,6 +29,8 @@ interface SavedCopy<Data> {
   key: string;
   data: Data;
   syncedAtMs: number;
+  /** Set by `usePrefetch`. */
+  version?: string;
 }
 
 interface ResourceDefinition<Arg, Data> {

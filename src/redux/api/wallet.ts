@@ -16,6 +16,7 @@ import {
 } from './resources';
 
 const SAVED_RECEIPT_COUNT = 20;
+const SAVED_TOKEN_COUNT = 3;
 
 export const balancesResource = defineLiveList('balances', buildBalancesQuery, {
   savedCount: 1,
@@ -30,6 +31,11 @@ export const historyResource = defineLiveList('walletHistory', buildHistoryQuery
 export const rechargesResource = defineLiveList('recharges', buildRechargesQuery, {
   savedCount: 2,
   pageSize: HISTORY_PAGE_SIZE,
+});
+
+export const latestTokensResource = defineLiveList('latestTokens', buildRechargesQuery, {
+  savedCount: 1,
+  pageSize: SAVED_TOKEN_COUNT,
 });
 
 export const pendingDebitsResource = defineLiveList('pendingDebits', buildPendingDebitsQuery, {

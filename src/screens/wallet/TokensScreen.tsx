@@ -6,16 +6,22 @@ import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { Stack } from '../../components/common/Stack';
 import { TokenBoxes } from '../../components/wallet/TokenBoxes';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useResource } from '../../hooks/useResource';
 import { useHomeTimeZone } from '../../hooks/wallet/useHomeTimeZone';
 import { useWallet } from '../../hooks/wallet/useWallet';
+import { rechargesResource } from '../../redux/api/wallet';
 
 /** Offline, this reaches tokens whose rows are older than the saved page of the history. */
 export function TokensScreen() {
   const { t } = useTranslation('wallet');
   const { formatAmount, formatLongDate } = useFormatters();
   const timeZone = useHomeTimeZone();
-  const { electricity } = useWallet();
+  const uid = useCurrentUser().id;
+  const latestPurchases = useWallet().electricity;
+  const allPurchases = useResource(rechargesResource, { uid, kind: 'electricity' });
+  const electricity = allPurchases.isStale ? latestPurchases : allPurchases;
   return (
     <Screen title={t('history.tokens')} scroll={false} syncedAtMs={electricity.syncedAtMs}>
       <PagedList

@@ -5,7 +5,6 @@ import { getCollection } from './references';
 
 /** One page holds every balance that a user can have. */
 export const BALANCE_PAGE_SIZE = CURRENCIES.length;
-/** Equal for rows and recharges, so that each saved electricity row has its token saved too. */
 export const HISTORY_PAGE_SIZE = 10;
 
 export function buildBalancesQuery(db: Firestore, uid: string) {
