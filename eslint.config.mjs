@@ -7,8 +7,14 @@ import typescript from 'typescript-eslint';
 const banDirectories = (names, message) => ({ regex: `^[./]+/(${names.join('|')})/`, message });
 
 const HEAVY_PACKAGE_ROOTS = {
-  regex: '^(zod|date-fns|date-fns/locale|@expo/vector-icons|libphonenumber-js|geolib)$',
+  regex: '^(zod|date-fns|date-fns/locale|@expo/vector-icons(/[A-Z].*)?|libphonenumber-js|geolib)$',
+  caseSensitive: true,
   message: 'Import the subpath (zod/v3, date-fns/addDays): the package root inflates the bundle.',
+};
+const HEAVY_PAPER_EXPORTS = {
+  regex: '^react-native-paper$',
+  allowImportNames: ['Modal', 'Switch', 'ThemeProvider'],
+  message: 'Most other exports bundle the whole icon font. Check with "npm run bench -- android".',
 };
 const DEVELOPMENT_CODE = banDirectories(
   ['dev', 'test', 'bench', 'scripts'],
@@ -24,7 +30,7 @@ function restrictImports(files, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [HEAVY_PACKAGE_ROOTS, DEVELOPMENT_CODE, ...patterns] },
+        { patterns: [HEAVY_PACKAGE_ROOTS, HEAVY_PAPER_EXPORTS, DEVELOPMENT_CODE, ...patterns] },
       ],
     },
   };
