@@ -6,9 +6,9 @@ import {
 } from '@ayari/domain/contract';
 import { Refusal } from '@ayari/domain/errors';
 import type { CallableKind } from '@ayari/domain/callables';
-import { GrpcStatus } from 'firebase-admin/firestore';
 import type { ZodType, ZodTypeDef } from 'zod/v3';
 import { getCollection } from './core/collections';
+import { isContentionError } from './core/contention';
 import type { Caller, CommandHandler, HandlerByKind } from './core/handler';
 import { createRequestKey, replayOutput, runOnce, type RequestKey } from './core/replay';
 import type { Server } from './core/server';
@@ -32,6 +32,12 @@ async function readActiveUser(server: Server, uid: string, tx?: Transaction) {
   return requireActiveUser(tx ? await tx.read(reference) : (await reference.get()).data());
 }
 
+/** Many people can want one ride or one car at the same moment. */
+function getQueueKey(input: unknown): string | undefined {
+  const { ride_id, car_id } = input as { ride_id?: string; car_id?: string };
+  return ride_id ?? car_id;
+}
+
 async function runCommand<Actor>(
   server: Server,
   key: RequestKey,
@@ -40,7 +46,12 @@ async function runCommand<Actor>(
   getActor: (tx?: Transaction) => Actor | Promise<Actor>,
 ): Promise<object> {
   if (!('prepare' in handler)) {
-    return runOnce(server, key, async (tx) => handler(tx, await getActor(tx), input));
+    return runOnce(
+      server,
+      key,
+      async (tx) => handler(tx, await getActor(tx), input),
+      getQueueKey(input),
+    );
   }
   // A repeat must not depend on the provider that `prepare` calls, which may be down by now.
   const record = (await getCollection(server.db, 'requests').doc(key.id).get()).data();
@@ -64,10 +75,6 @@ async function routeCall(server: Server, name: CallableName, caller: Caller, bod
   const key = createRequestKey(uid, name, envelope.request_id, input);
   if (route.kind === 'account') return runCommand(server, key, route.handler, input, () => uid);
   return runCommand(server, key, route.handler, input, (tx) => readActiveUser(server, uid, tx));
-}
-
-function isContentionError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
 }
 
 /** Checks sign-in, standing and input, replays a repeated request id, and runs the handler. */

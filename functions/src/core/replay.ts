@@ -31,8 +31,9 @@ export async function runOnce(
   server: Server,
   key: RequestKey,
   operation: (tx: Transaction) => CommandResult<object>,
+  queueKey?: string,
 ): Promise<object> {
-  const result = await runTransaction(server, async (tx) => {
+  async function runOrReplay(tx: Transaction) {
     const record = await tx.find('requests', key.id);
     if (record) return replayOutput(record, key);
     const output = await operation(tx);
@@ -43,7 +44,9 @@ export async function runOnce(
       expires_at: tx.nowMs + REQUEST_LIFETIME_MS,
     });
     return output;
-  });
+  }
+
+  const result = await runTransaction(server, runOrReplay, queueKey);
   if (result instanceof Refusal) throw result;
   return result;
 }

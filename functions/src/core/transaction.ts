@@ -6,6 +6,7 @@ import type {
   Transaction as FirestoreTransaction,
 } from 'firebase-admin/firestore';
 import { getCollection } from './collections';
+import { runInQueue } from './contention';
 import { logError } from './log';
 import type { Server } from './server';
 
@@ -102,14 +103,20 @@ async function runEffect(effect: Effect): Promise<void> {
   }
 }
 
+/** With a `queueKey`, the transaction waits for earlier ones with that key, but not their effects. */
 export async function runTransaction<Result>(
   server: Server,
   operation: (tx: Transaction) => Result | Promise<Result>,
+  queueKey?: string,
 ): Promise<Result> {
-  const { result, effects } = await server.db.runTransaction(async (native) => {
-    const tx = new Transaction(server, native);
-    return { result: await operation(tx), effects: tx.flush() };
-  });
+  const commitOperation = () =>
+    server.db.runTransaction(async (native) => {
+      const tx = new Transaction(server, native);
+      return { result: await operation(tx), effects: tx.flush() };
+    });
+  const { result, effects } = await (queueKey
+    ? runInQueue(server, queueKey, commitOperation)
+    : commitOperation());
   await Promise.all(effects.map(runEffect));
   return result;
 }
