@@ -1,14 +1,11 @@
 import type { PersonSummary, User } from '@ayari/domain/accounts/documents';
 import type { Conversation } from '@ayari/domain/chat/documents';
-import type { Query } from 'firebase-admin/firestore';
-import { getCollection, scanDocuments } from '../core/collections';
+import { getCollection, scanDocuments, updateMatches } from '../core/collections';
 import type { Server } from '../core/server';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { removeMember } from './conversations';
 import { releaseAdminRole, withdrawMember } from './groupMembers';
 import { updateMembership } from './memberships';
-
-const UPDATE_PAGE_SIZE = 200;
 
 /** The fields of a message that name a person. */
 const NAME_FIELDS = [
@@ -30,15 +27,6 @@ async function updateConversations(server: Server, uid: string, update: Conversa
       if (conversation?.member_ids.includes(uid))
         await update(tx, conversation, await tx.get('users', uid));
     });
-  }
-}
-
-/** Updates only `fields`: rewriting a message would round its time, which can reorder it. */
-async function updateMatches(query: Query, fields: Record<string, string | null>) {
-  let page = await query.limit(UPDATE_PAGE_SIZE).get();
-  while (!page.empty) {
-    await Promise.all(page.docs.map((snapshot) => snapshot.ref.update(fields)));
-    page = await query.startAfter(page.docs.at(-1)).limit(UPDATE_PAGE_SIZE).get();
   }
 }
 

@@ -2,6 +2,7 @@ import type { CollectionName, Collections } from '@ayari/domain/collections';
 import { createConverter } from '@ayari/domain/timestamps';
 import type {
   CollectionReference,
+  DocumentData,
   DocumentReference,
   Firestore,
   Query,
@@ -17,15 +18,18 @@ export function getCollection<Name extends CollectionName>(
   return parent.collection(name).withConverter<Collections[Name]>(createConverter());
 }
 
+async function* scanSnapshots<Document>(query: Query<Document>) {
+  let page = await query.limit(SCAN_PAGE_SIZE).get();
+  while (!page.empty) {
+    yield page.docs;
+    page = await query.startAfter(page.docs.at(-1)).limit(SCAN_PAGE_SIZE).get();
+  }
+}
+
 /** Yields every match of `query`, a bounded page at a time. */
 export async function* scanPages<Document>(query: Query<Document>): AsyncGenerator<Document[]> {
-  let pageQuery = query.limit(SCAN_PAGE_SIZE);
-  for (;;) {
-    const { docs } = await pageQuery.get();
-    if (docs.length === 0) return;
-    yield docs.map((snapshot) => snapshot.data());
-    pageQuery = query.startAfter(docs.at(-1)).limit(SCAN_PAGE_SIZE);
-  }
+  for await (const snapshots of scanSnapshots(query))
+    yield snapshots.map((snapshot) => snapshot.data());
 }
 
 export async function* scanDocuments<Document>(query: Query<Document>): AsyncGenerator<Document> {
@@ -39,8 +43,14 @@ export async function deleteWhere(
   field: string,
   value: string,
 ): Promise<void> {
-  const collection = getCollection(db, name);
-  for await (const page of scanPages(collection.where(field, '==', value))) {
-    await Promise.all(page.map(({ id }) => collection.doc(id).delete()));
+  for await (const snapshots of scanSnapshots(db.collection(name).where(field, '==', value))) {
+    await Promise.all(snapshots.map(({ ref }) => ref.delete()));
+  }
+}
+
+/** Sets `fields` on every match of `query`, and leaves the other fields untouched. */
+export async function updateMatches(query: Query<unknown>, fields: DocumentData): Promise<void> {
+  for await (const snapshots of scanSnapshots(query)) {
+    await Promise.all(snapshots.map(({ ref }) => ref.update(fields)));
   }
 }

@@ -1,17 +1,14 @@
 import type { PersonSummary } from '@ayari/domain/accounts/documents';
-import { deleteWhere, getCollection, scanPages } from '../core/collections';
+import { deleteWhere, getCollection, updateMatches } from '../core/collections';
 import type { Server } from '../core/server';
 
 async function setAuthorName(server: Server, uid: string, name: string | null): Promise<void> {
-  const ratings = getCollection(server.db, 'ratings');
   // Matching only outdated copies makes this one read when the name is unchanged.
-  const outdated = ratings
+  const outdated = getCollection(server.db, 'ratings')
     .where('from_user', '==', uid)
     .where('from_name', '!=', name)
     .orderBy('from_name');
-  for await (const page of scanPages(outdated)) {
-    await Promise.all(page.map(({ id }) => ratings.doc(id).update({ from_name: name })));
-  }
+  await updateMatches(outdated, { from_name: name });
 }
 
 export function refreshAuthor(server: Server, person: PersonSummary): Promise<void> {

@@ -3,7 +3,7 @@ import { toPersonSummary } from '@ayari/domain/accounts/profiles';
 import { canTransition } from '@ayari/domain/lifecycle';
 import { RENTAL_ROLES } from '@ayari/domain/rentals/documents';
 import { RENTAL_LIFECYCLE } from '@ayari/domain/rentals/lifecycle';
-import { deleteWhere, scanDocuments } from '../core/collections';
+import { deleteWhere, scanDocuments, updateMatches } from '../core/collections';
 import type { Server } from '../core/server';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { getUsage } from '../core/usage';
@@ -26,9 +26,7 @@ async function replaceSummaries(
   person: PersonSummary,
 ) {
   for (const role of RENTAL_ROLES) {
-    for await (const { id } of scanDocuments(buildQuery(server, role, person.id))) {
-      await server.db.doc(`rentals/${id}`).update({ [role]: person });
-    }
+    await updateMatches(buildQuery(server, role, person.id), { [role]: person });
   }
 }
 
