@@ -1,6 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import type { TextStyle } from 'react-native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
 import { palette } from './palette';
 
 /** Appends an alpha channel to a `#RRGGBB` colour. `opacity` ranges from 0 to 1. */
@@ -24,7 +23,6 @@ export const colors = {
   borderAccent: applyOpacity(palette.gold, 0.4),
 
   accent: palette.gold,
-  accentLight: palette.goldLight,
   accentFaint: applyOpacity(palette.gold, 0.08),
   accentTint: applyOpacity(palette.gold, 0.18),
 
@@ -40,10 +38,7 @@ export const colors = {
   women: '#C4B5FD',
 } as const;
 
-export const gradients = {
-  gold: [palette.goldLight, palette.gold, palette.goldDark],
-  bronze: [palette.bronze, '#1C180D', colors.tabBar],
-} as const;
+export const heroGradient = [palette.bronze, '#1C180D', colors.tabBar] as const;
 
 function createTone(color: string, tintOpacity = 0.15) {
   return { color, tint: applyOpacity(color, tintOpacity), border: applyOpacity(color, 0.4) };
@@ -130,36 +125,14 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
-export const paperTheme: typeof MD3DarkTheme = {
-  ...MD3DarkTheme,
-  fonts: configureFonts({ config: { fontFamily: regular, fontWeight: 'normal' } }),
+/** What Paper's Modal and Switch read. Importing MD3DarkTheme would bundle the whole library. */
+export const paperTheme = {
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.accent,
-    onPrimary: colors.onAccent,
-    primaryContainer: colors.accentTint,
-    onPrimaryContainer: colors.accent,
-    background: colors.page,
-    onBackground: colors.text,
     surface: colors.surface,
-    onSurface: colors.text,
-    surfaceVariant: colors.surfaceRaised,
-    onSurfaceVariant: colors.textSecondary,
-    inverseSurface: colors.surfaceRaised,
-    inverseOnSurface: colors.text,
-    inversePrimary: colors.accent,
-    outline: colors.borderInput,
-    outlineVariant: colors.divider,
-    error: colors.danger,
     backdrop: colors.backdrop,
-    elevation: {
-      level0: colors.transparent,
-      level1: colors.surfaceQuiet,
-      level2: colors.surfaceRaised,
-      level3: colors.surfaceQuiet,
-      level4: colors.surfaceRaised,
-      level5: colors.surfaceRaised,
-    },
+    elevation: { level0: colors.transparent, level1: colors.surfaceQuiet },
   },
 };
 

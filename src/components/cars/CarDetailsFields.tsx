@@ -3,6 +3,7 @@ import { FUELS, TRANSMISSIONS } from '@ayari/domain/rentals/documents';
 import { useTranslation } from 'react-i18next';
 import type { CarFormState } from '../../hooks/cars/useCarForm';
 import { ChoicePills } from '../common/ChoicePills';
+import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { Stepper } from '../common/Stepper';
@@ -38,13 +39,13 @@ export function CarDetailsFields({ form: { control, uploads } }: { form: CarForm
   return (
     <Stack gap="lg">
       <PhotoGridField label={t('fields.photos')} hint={t('fields.photosHint')} uploads={uploads} />
-      <Row align="flex-start">
-        <Stack fill>{renderTextField('make')}</Stack>
-        <Stack fill>{renderTextField('model')}</Stack>
+      <Row wrap align="flex-start">
+        <Column>{renderTextField('make')}</Column>
+        <Column>{renderTextField('model')}</Column>
       </Row>
-      <Row align="flex-start">
-        <Stack fill>{renderTextField('year', { inputMode: 'numeric' })}</Stack>
-        <Stack fill>{renderTextField('colour')}</Stack>
+      <Row wrap align="flex-start">
+        <Column>{renderTextField('year', { inputMode: 'numeric' })}</Column>
+        <Column>{renderTextField('colour')}</Column>
       </Row>
       {renderTextField('plate', { autoCapitalize: 'characters', hint: t('fields.plateHint') })}
       <FormField

@@ -5,9 +5,9 @@ import { useMessageText } from '../../hooks/chat/useMessageText';
 import { useNameFormatter } from '../../hooks/chat/useNameFormatter';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
+import { ActionRow } from '../common/ActionRow';
 import { BottomSheet } from '../common/BottomSheet';
 import { MenuGroup } from '../common/MenuGroup';
-import { MenuRow } from '../common/MenuRow';
 import { Text } from '../common/Text';
 
 interface MessageActionsSheetProps {
@@ -60,13 +60,13 @@ export function MessageActionsSheet({ membership, message, onClose }: MessageAct
       </Text>
       <MenuGroup>
         {message.text !== '' && (
-          <MenuRow icon="content-copy" label={t('common:copy')} onPress={copyText} />
+          <ActionRow icon="content-copy" label={t('common:copy')} onPress={copyText} />
         )}
         {!isOwn && message.sender_name !== '' && (
-          <MenuRow icon="account-outline" label={t('viewProfile')} onPress={openProfile} />
+          <ActionRow icon="account-outline" label={t('viewProfile')} onPress={openProfile} />
         )}
         {!isOwn && (
-          <MenuRow
+          <ActionRow
             icon="flag-outline"
             tone="danger"
             label={t('room.report')}

@@ -1,8 +1,7 @@
 import type { ChatTrip } from '@ayari/domain/chat/documents';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { Pill } from '../common/Pill';
+import { ScrollRow } from '../common/ScrollRow';
 
 interface QuickRepliesProps {
   tripKind: ChatTrip['kind'];
@@ -18,19 +17,10 @@ export function QuickReplies({ tripKind, onSelect }: QuickRepliesProps) {
   const { t } = useTranslation('chat');
   const replies = REPLY_KEYS[tripKind].map((key) => t(`quickReplies.${key}`));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <ScrollRow inset="md">
       {replies.map((reply) => (
         <Pill key={reply} label={reply} onPress={() => onSelect(reply)} />
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md },
-});

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing, tones } from '../../constants/theme';
 import type { Contact } from '../../types/chat';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
+import { ScrollRow } from '../common/ScrollRow';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
@@ -16,12 +17,7 @@ interface SelectedContactsProps {
 export function SelectedContacts({ contacts, onRemove }: SelectedContactsProps) {
   const { t } = useTranslation('chat');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <ScrollRow>
       {[...contacts].reverse().map(({ id, display_name, photo_url }) => (
         <Touchable
           key={id}
@@ -36,12 +32,11 @@ export function SelectedContacts({ contacts, onRemove }: SelectedContactsProps) 
           <Icon name="close" tone="secondary" size={16} />
         </Touchable>
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
   chip: {
     maxWidth: 220,
     flexDirection: 'row',

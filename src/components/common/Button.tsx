@@ -1,14 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import {
-  colors,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-  textColors,
-  tones,
-  type TextTone,
-} from '../../constants/theme';
+import { ActivityIndicator } from 'react-native';
+import { textColors, type TextTone } from '../../constants/theme';
+import { buttonStyles } from './buttonStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -51,9 +43,9 @@ export function Button({
       disabled={disabled || loading}
       onPress={() => onPress()}
       style={[
-        styles.button,
-        compact && styles.compact,
-        disabled && variant !== 'text' ? styles.disabled : styles[variant],
+        buttonStyles.button,
+        compact && buttonStyles.compact,
+        disabled && variant !== 'text' ? buttonStyles.disabled : buttonStyles[variant],
         style,
       ]}
       {...props}
@@ -66,28 +58,3 @@ export function Button({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: colors.transparent,
-  },
-  compact: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.input,
-  },
-  primary: { backgroundColor: colors.accent, boxShadow: shadows.glow },
-  secondary: { borderColor: colors.borderInput },
-  destructive: { backgroundColor: tones.danger.tint, borderColor: tones.danger.border },
-  text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
-  disabled: { backgroundColor: tones.neutral.tint },
-});

@@ -15,7 +15,6 @@ interface CodeInputProps extends FieldProps {
   /** Called when an edit results in `length` digits. */
   onComplete?: (code: string) => void;
   autoFocus?: boolean;
-  editable?: boolean;
   ref?: Ref<TextInput>;
 }
 

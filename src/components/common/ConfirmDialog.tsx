@@ -5,10 +5,10 @@ import { Modal as PaperModal } from 'react-native-paper';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { ConfirmOptions } from '../../hooks/useConfirm';
 import { Button } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { IconTile } from './IconTile';
 import { ModalFrame } from './ModalFrame';
 import { Stack } from './Stack';
-import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
 
 interface ConfirmDialogProps extends ConfirmOptions {
@@ -55,14 +55,7 @@ export function ConfirmDialog({
         >
           <Stack align="center">
             <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} shape="circle" />
-            <Text role="heading" aria-level={2} variant="section" align="center">
-              {title}
-            </Text>
-            {message ? (
-              <Text tone="secondary" align="center">
-                {message}
-              </Text>
-            ) : null}
+            <CenteredMessage title={title} message={message} />
           </Stack>
           <Stack gap="sm">
             <Button

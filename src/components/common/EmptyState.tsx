@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '../../constants/theme';
 import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
-import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -22,16 +22,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
     <Stack gap="xl" justify="center" style={styles.container}>
       <Stack gap="lg" align="center">
         <IconTile icon={icon} tone={tone} size={64} />
-        <Stack gap="sm" style={styles.text}>
-          <Text role="heading" aria-level={2} variant="section" align="center">
-            {title}
-          </Text>
-          {message ? (
-            <Text tone="secondary" align="center">
-              {message}
-            </Text>
-          ) : null}
-        </Stack>
+        <CenteredMessage title={title} message={message} />
       </Stack>
       {action || children ? (
         <Stack gap="sm">
@@ -45,5 +36,4 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
-  text: { alignSelf: 'stretch' },
 });

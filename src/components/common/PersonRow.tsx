@@ -45,7 +45,7 @@ export function PersonRow({ person, subtitle, onPress, right, compact = false }:
           <RatingLabel average={person.rating_avg} count={person.rating_count} />
           {subtitle ? (
             <Text variant="caption" tone="secondary">
-              {subtitle}
+              {`· ${subtitle}`}
             </Text>
           ) : null}
         </Row>
@@ -70,5 +70,5 @@ export function PersonRow({ person, subtitle, onPress, right, compact = false }:
 
 const styles = StyleSheet.create({
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { columnGap: spacing.md },
+  details: { columnGap: spacing.xs },
 });

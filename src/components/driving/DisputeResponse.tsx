@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { ConfirmedCommandButton } from './ConfirmedCommandButton';
+import { ConfirmedCommandButton } from '../common/ConfirmedCommandButton';
 
 export function DisputeResponse({ booking, dispute }: { booking: Booking; dispute: Dispute }) {
   const { t } = useTranslation(['trips', 'common']);
@@ -30,7 +30,6 @@ export function DisputeResponse({ booking, dispute }: { booking: Booking; disput
           title: t('dispute.confirmTitle', { amount }),
           message: t('dispute.confirmMessage', { name }),
           confirmLabel: t('dispute.confirm'),
-          cancelLabel: t('common:notNow'),
           icon: 'cash-refund',
         }}
         successMessage={t('passenger.refunded', { name, amount })}

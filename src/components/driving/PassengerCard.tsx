@@ -1,4 +1,5 @@
 import { getBookingActions } from '@ayari/domain/rides/actions';
+import { getDisplayStatus } from '@ayari/domain/rides/displayStatus';
 import type { Booking } from '@ayari/domain/rides/documents';
 import { getRetainedAmount } from '@ayari/domain/rides/earnings';
 import { getRefundAmount } from '@ayari/domain/rides/pricing';
@@ -8,12 +9,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { ConfirmedCommandButton } from '../common/ConfirmedCommandButton';
 import { FactChip } from '../common/FactChip';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { BookingStatusPill, getDisplayStatus } from '../rides/BookingStatusPill';
+import { BookingStatusPill } from '../rides/BookingStatusPill';
 import { BoardingCheck } from './BoardingCheck';
-import { ConfirmedCommandButton } from './ConfirmedCommandButton';
 import { DisputeResponse } from './DisputeResponse';
 import { PassengerHeading } from './PassengerHeading';
 

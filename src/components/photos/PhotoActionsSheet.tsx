@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { PhotoUploads } from '../../hooks/usePhotoUploads';
+import { ActionRow } from '../common/ActionRow';
 import { BottomSheet } from '../common/BottomSheet';
 import { MenuGroup } from '../common/MenuGroup';
-import { MenuRow } from '../common/MenuRow';
 
 interface PhotoActionsSheetProps {
   uploads: PhotoUploads;
@@ -34,19 +34,28 @@ export function PhotoActionsSheet({ uploads, uploadKey, onClose }: PhotoActionsS
     >
       <MenuGroup>
         {index > 0 && (
-          <MenuRow icon="star-outline" label={t('makeCover')} onPress={() => movePhoto(0)} />
+          <ActionRow icon="star-outline" label={t('makeCover')} onPress={() => movePhoto(0)} />
         )}
         {index > 1 && (
-          <MenuRow
+          <ActionRow
             icon="arrow-left"
             label={t('moveEarlier')}
             onPress={() => movePhoto(index - 1)}
           />
         )}
         {index < total - 1 && (
-          <MenuRow icon="arrow-right" label={t('moveLater')} onPress={() => movePhoto(index + 1)} />
+          <ActionRow
+            icon="arrow-right"
+            label={t('moveLater')}
+            onPress={() => movePhoto(index + 1)}
+          />
         )}
-        <MenuRow icon="trash-can-outline" tone="danger" label={t('remove')} onPress={removePhoto} />
+        <ActionRow
+          icon="trash-can-outline"
+          tone="danger"
+          label={t('remove')}
+          onPress={removePhoto}
+        />
       </MenuGroup>
     </BottomSheet>
   );

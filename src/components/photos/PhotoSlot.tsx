@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFailureText } from '../../hooks/useFailureText';
 import type { PhotoUploads } from '../../hooks/usePhotoUploads';
+import { ActionRow } from '../common/ActionRow';
 import { Button } from '../common/Button';
 import { FieldFrame, type FieldProps } from '../common/FieldFrame';
 import { Icon } from '../common/Icon';
-import { MenuRow } from '../common/MenuRow';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { UploadTile } from './UploadTile';
 
@@ -61,7 +61,7 @@ export function PhotoSlot({ uploads, shape = 'rectangle', error, ...fieldProps }
         onClose={() => setIsSheetVisible(false)}
       >
         {upload && (
-          <MenuRow
+          <ActionRow
             icon="trash-can-outline"
             tone="danger"
             label={t('remove')}

@@ -4,10 +4,10 @@ import { ActivityIndicator, Linking } from 'react-native';
 import { colors } from '../../constants/theme';
 import { usePhotoPicker, type PhotoPickError } from '../../hooks/usePhotoPicker';
 import type { LocalPhoto, PhotoSource } from '../../types/photos';
+import { ActionRow } from '../common/ActionRow';
 import { BottomSheet } from '../common/BottomSheet';
 import { Callout } from '../common/Callout';
 import { MenuGroup } from '../common/MenuGroup';
-import { MenuRow } from '../common/MenuRow';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 
@@ -18,7 +18,7 @@ interface PhotoSourceSheetProps {
   /** Receives at least one shrunk photo. */
   onPick: (photos: LocalPhoto[]) => void;
   onClose: () => void;
-  /** Further MenuRow elements. */
+  /** Further ActionRow elements. */
   children?: ReactNode;
 }
 
@@ -66,13 +66,13 @@ export function PhotoSourceSheet({
         </Row>
       )}
       <MenuGroup>
-        <MenuRow
+        <ActionRow
           icon="camera-outline"
           label={t('camera')}
           disabled={isDisabled}
           onPress={() => pickFromSource('camera')}
         />
-        <MenuRow
+        <ActionRow
           icon="image-multiple-outline"
           label={t('library')}
           disabled={isDisabled}

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { RentalView } from '../../hooks/rentals/useRentalView';
-import { useCommand } from '../../hooks/useCommand';
-import { useConfirm } from '../../hooks/useConfirm';
-import { CommandButton } from '../common/CommandButton';
+import { ConfirmedCommandButton } from '../common/ConfirmedCommandButton';
 
 const COMMAND_STYLES = {
-  confirmHandover: { icon: 'car-key', isDestructive: false },
-  claimReturn: { icon: 'flag-checkered', isDestructive: false },
-  returnRental: { icon: 'flag-checkered', isDestructive: false },
-  denyReturn: { icon: 'car-off', isDestructive: true },
-  cancelRental: { icon: 'cancel', isDestructive: true },
+  confirmHandover: { icon: 'car-key', variant: 'primary' },
+  claimReturn: { icon: 'flag-checkered', variant: 'primary' },
+  returnRental: { icon: 'flag-checkered', variant: 'primary' },
+  denyReturn: { icon: 'car-off', variant: 'destructive' },
+  cancelRental: { icon: 'cancel', variant: 'destructive' },
 } as const;
 
 /** Asks before it sends the command, because none of these can be undone. */
@@ -20,29 +18,20 @@ export function RentalCommandButton({
   name: keyof typeof COMMAND_STYLES;
   view: RentalView;
 }) {
-  const { t } = useTranslation(['rentals', 'common']);
-  const confirm = useConfirm();
-  const command = useCommand(name);
-  const { icon, isDestructive } = COMMAND_STYLES[name];
-
-  async function confirmCommand() {
-    const isConfirmed = await confirm({
-      icon,
-      tone: isDestructive ? 'danger' : 'accent',
-      title: t(`commands.${name}.title`, view.textParams),
-      message: t(`commands.${name}.message`, view.textParams),
-      confirmLabel: t(`commands.${name}.confirm`),
-      cancelLabel: t('common:notNow'),
-    });
-    if (isConfirmed) await command.run({ rental_id: view.rental.id });
-  }
-
+  const { t } = useTranslation('rentals');
+  const { icon, variant } = COMMAND_STYLES[name];
   return (
-    <CommandButton
-      command={command}
-      variant={isDestructive ? 'destructive' : 'primary'}
+    <ConfirmedCommandButton
+      variant={variant}
       label={t(`commands.${name}.label`)}
-      onPress={() => void confirmCommand()}
+      name={name}
+      input={{ rental_id: view.rental.id }}
+      confirmation={{
+        icon,
+        title: t(`commands.${name}.title`, view.textParams),
+        message: t(`commands.${name}.message`, view.textParams),
+        confirmLabel: t(`commands.${name}.confirm`),
+      }}
     />
   );
 }

@@ -1,12 +1,13 @@
 import type { SearchCriteria } from '@ayari/domain/search/criteria';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useRecentSearches } from '../../hooks/riding/useRecentSearches';
 import { useSearchLabels } from '../../hooks/riding/useSearchLabels';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+import { ScrollRow } from '../common/ScrollRow';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -20,12 +21,7 @@ export function RecentSearches({ onSelect }: { onSelect: (criteria: SearchCriter
       <Text role="heading" aria-level={2} variant="overline" tone="muted">
         {t('find.recent')}
       </Text>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollRow inset="lg" style={styles.scroller}>
         {searches.map((criteria) => (
           <RecentSearchCard
             key={`${criteria.fromTownId}_${criteria.toTownId}`}
@@ -33,7 +29,7 @@ export function RecentSearches({ onSelect }: { onSelect: (criteria: SearchCriter
             onPress={() => onSelect(criteria)}
           />
         ))}
-      </ScrollView>
+      </ScrollRow>
     </Stack>
   );
 }
@@ -61,5 +57,4 @@ function RecentSearchCard({
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useBlockToggle } from '../../hooks/safety/useBlockToggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { ActionRow } from '../common/ActionRow';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconButton } from '../common/IconButton';
 import { MenuGroup } from '../common/MenuGroup';
-import { MenuRow } from '../common/MenuRow';
 
 interface PersonMenuProps {
   person: Pick<PersonSummary, 'id' | 'display_name'>;
@@ -43,13 +43,13 @@ export function PersonMenu({ person, conversationId }: PersonMenuProps) {
         onClose={() => setIsVisible(false)}
       >
         <MenuGroup>
-          <MenuRow
+          <ActionRow
             icon="flag-outline"
             label={t('menu.report')}
             description={t('menu.reportHint')}
             onPress={handleReport}
           />
-          <MenuRow
+          <ActionRow
             icon={isBlocked ? 'account-check-outline' : 'account-cancel-outline'}
             tone={isBlocked ? 'accent' : 'danger'}
             label={t(isBlocked ? 'unblock.action' : 'block.action')}

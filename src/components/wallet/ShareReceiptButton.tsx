@@ -24,7 +24,8 @@ export function ShareReceiptButton({ receipt }: { receipt: Receipt }) {
   ];
   return (
     <Button
-      icon="share-variant"
+      variant="secondary"
+      icon="share-variant-outline"
       label={t('common:share')}
       onPress={() => shareText(lines.join('\n'))}
     />

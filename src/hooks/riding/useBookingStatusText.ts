@@ -1,11 +1,11 @@
 import { getBookingActions } from '@ayari/domain/rides/actions';
+import { getDisplayStatus } from '@ayari/domain/rides/displayStatus';
 import type { Booking } from '@ayari/domain/rides/documents';
 import { applyDelay } from '@ayari/domain/rides/schedule';
 import { getTown } from '@ayari/domain/towns/towns';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StatusCard } from '../../components/common/StatusCard';
-import { getDisplayStatus } from '../../components/rides/BookingStatusPill';
 import { useFormatters } from '../useFormatters';
 import { useNow } from '../useNow';
 

@@ -3,6 +3,7 @@ import { LIVE_RIDE_STATUSES } from '@ayari/domain/rides/lifecycle';
 import { crossesBorder, getStop } from '@ayari/domain/rides/route';
 import { DAY_MS } from '@ayari/domain/time/durations';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedCommandButton } from '../../components/common/ConfirmedCommandButton';
 import { DetailRow } from '../../components/common/DetailRow';
 import { Divider } from '../../components/common/Divider';
 import { LoadableView } from '../../components/common/LoadableView';
@@ -10,7 +11,6 @@ import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { CancelRideButton } from '../../components/driving/CancelRideButton';
-import { ConfirmedCommandButton } from '../../components/driving/ConfirmedCommandButton';
 import { DelayPills } from '../../components/driving/DelayPills';
 import { DriverSafetyPanel } from '../../components/driving/DriverSafetyPanel';
 import { EarningsCard } from '../../components/driving/EarningsCard';
@@ -32,7 +32,7 @@ const DELAY_WINDOW_MS = DAY_MS;
 
 export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
   const { rideId } = route.params;
-  const { t } = useTranslation(['trips', 'offer', 'rides', 'common']);
+  const { t } = useTranslation(['trips', 'offer', 'rides']);
   const { formatAmount } = useFormatters();
   const nowMs = useNow();
   const ownRide = useOwnRide(rideId);
@@ -48,10 +48,13 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
   }
 
   const actions = getRideActions(ride, nowMs);
+  const isLive = LIVE_RIDE_STATUSES.includes(ride.status);
+  const loadedBookings = bookings.data ?? [];
   return (
     <Screen
       title={formatRoute(getStop(ride.stops, 0), getStop(ride.stops, -1))}
       syncedAtMs={bookings.syncedAtMs ?? ownRide.syncedAtMs}
+      headerRight={isLive && <DriverSafetyPanel compact ride={ride} bookings={loadedBookings} />}
       footer={
         actions.complete && (
           <ConfirmedCommandButton
@@ -63,8 +66,6 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
               title: t('complete.title'),
               message: t('complete.message'),
               confirmLabel: t('complete.confirm'),
-              cancelLabel: t('common:notNow'),
-              icon: 'flag-checkered',
             }}
             successMessage={t('complete.done')}
           />
@@ -75,13 +76,11 @@ export function ManageRideScreen({ route }: ScreenProps<'ManageRide'>) {
       <LoadableView loadable={bookings}>
         {(data) => <PassengerSections ride={ride} bookings={data} />}
       </LoadableView>
-      {LIVE_RIDE_STATUSES.includes(ride.status) && (
-        <DriverSafetyPanel ride={ride} bookings={bookings.data ?? []} />
-      )}
+      {isLive && <DriverSafetyPanel ride={ride} bookings={loadedBookings} />}
       {actions.reportDelay && nowMs >= ride.depart_at - DELAY_WINDOW_MS && (
         <DelayPills ride={ride} />
       )}
-      <EarningsCard ride={ride} bookings={bookings.data ?? []} />
+      <EarningsCard ride={ride} bookings={loadedBookings} />
       <Section title={t('itinerary')}>
         <ItineraryCard ride={ride}>
           <RideBadges trip={ride} crossesBorder={crossesBorder(ride.stops)} />

@@ -1,5 +1,6 @@
 import { LIMITS } from '@ayari/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../common/Column';
 import { Row } from '../../common/Row';
 import { Stack } from '../../common/Stack';
 import { Text } from '../../common/Text';
@@ -27,26 +28,28 @@ export function CarFields() {
       />
       <Stack gap="sm">
         <Row wrap align="flex-start">
-          <OfferField
-            isColumn
-            name="car.colour"
-            render={({ onChange, ...field }) => (
-              <TextField {...field} label={t('car.colour')} onChangeText={onChange} />
-            )}
-          />
-          <OfferField
-            isColumn
-            name="plate"
-            render={({ onChange, ...field }) => (
-              <TextField
-                {...field}
-                label={t('car.plate')}
-                autoCapitalize="characters"
-                autoCorrect={false}
-                onChangeText={onChange}
-              />
-            )}
-          />
+          <Column>
+            <OfferField
+              name="car.colour"
+              render={({ onChange, ...field }) => (
+                <TextField {...field} label={t('car.colour')} onChangeText={onChange} />
+              )}
+            />
+          </Column>
+          <Column>
+            <OfferField
+              name="plate"
+              render={({ onChange, ...field }) => (
+                <TextField
+                  {...field}
+                  label={t('car.plate')}
+                  autoCapitalize="characters"
+                  autoCorrect={false}
+                  onChangeText={onChange}
+                />
+              )}
+            />
+          </Column>
         </Row>
         <Text variant="caption" tone="muted">
           {t('car.plateHint')}

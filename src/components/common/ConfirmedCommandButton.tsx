@@ -1,9 +1,10 @@
 import type { CallableName, CallInput } from '@ayari/domain/contract';
+import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { useToast } from '../../hooks/useToast';
-import type { ButtonProps } from '../common/Button';
-import { CommandButton } from '../common/CommandButton';
+import type { ButtonProps } from './Button';
+import { CommandButton } from './CommandButton';
 
 interface ConfirmedCommandButtonProps<Name extends CallableName> extends Omit<
   ButtonProps,
@@ -11,27 +12,39 @@ interface ConfirmedCommandButtonProps<Name extends CallableName> extends Omit<
 > {
   name: Name;
   input: CallInput<Name>;
+  /** Its icon and tone default to those of the button. */
   confirmation: ConfirmOptions;
-  successMessage: string;
+  successMessage?: string;
+  onSuccess?: () => void;
   hideOfflineReason?: boolean;
 }
 
-/** Asks for confirmation, sends the command `name`, and shows a toast if it succeeds. */
+/** Asks for confirmation, and then sends the command `name`. */
 export function ConfirmedCommandButton<Name extends CallableName>({
   name,
   input,
   confirmation,
   successMessage,
+  onSuccess,
   ...buttonProps
 }: ConfirmedCommandButtonProps<Name>) {
+  const { t } = useTranslation('common');
   const confirm = useConfirm();
   const showToast = useToast();
   const command = useCommand(name);
 
   async function runCommand() {
-    if (!(await confirm(confirmation))) return;
+    const isConfirmed = await confirm({
+      icon: buttonProps.icon,
+      tone: buttonProps.variant === 'destructive' ? 'danger' : 'accent',
+      cancelLabel: t('notNow'),
+      ...confirmation,
+    });
+    if (!isConfirmed) return;
     const result = await command.run(input);
-    if (result.ok) showToast({ message: successMessage });
+    if (!result.ok) return;
+    if (successMessage) showToast({ message: successMessage });
+    onSuccess?.();
   }
 
   return <CommandButton command={command} onPress={runCommand} {...buttonProps} />;
