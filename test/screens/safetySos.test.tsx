@@ -66,6 +66,20 @@ test('holding SOS opens the dialler offline', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
 });
 
+test('holding the SOS button in the header opens the dialler', async () => {
+  await renderTrip();
+  fireEvent(screen.getByRole('button', { name: 'SOS' }), 'longPress');
+  await advanceTime();
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+});
+
+test('a suspended user opens the dialler in one press', async () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderScreen('Suspended', undefined, { user: { ...AMINA, status: 'suspended' } });
+  await pressButton('Emergency: call 112');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+});
+
 test('tapping SOS opens the dialler only after a confirmation', async () => {
   await renderTrip();
   await pressButton('Hold for SOS');

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, motion, radii, shadows, spacing, tones } from '../../constants/theme';
+import { colors, motion, radii, shadows, sizes, spacing, tones } from '../../constants/theme';
 import type { ToastOptions } from '../../hooks/useToast';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,7 +15,8 @@ interface ToastProps extends ToastOptions {
 
 // Not Paper's Snackbar, whose imports add the whole icon font to the download.
 export function Toast({ message, tone = 'success', onPress, onDismiss }: ToastProps) {
-  const insets = useSafeAreaInsets();
+  // Below the header, so that Back and SOS stay reachable.
+  const top = useSafeAreaInsets().top + sizes.header;
   const [opacity] = useState(() => new Animated.Value(0));
   const durationMs = onPress ? 2 * motion.toastMs : motion.toastMs;
   const handleTimeout = useEffectEvent(onDismiss);
@@ -40,7 +41,7 @@ export function Toast({ message, tone = 'success', onPress, onDismiss }: ToastPr
     <Animated.View
       role="status"
       aria-live="polite"
-      style={[styles.toast, { opacity, top: insets.top, borderColor: tones[tone].border }]}
+      style={[styles.toast, { opacity, top, borderColor: tones[tone].border }]}
     >
       <Touchable label={message} onPress={handlePress} style={styles.body}>
         <Icon name={TONE_ICONS[tone]} tone={tone} size={22} />

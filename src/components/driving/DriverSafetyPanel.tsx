@@ -8,8 +8,14 @@ import { useResource } from '../../hooks/useResource';
 import { rideManifestResource } from '../../redux/api/rides';
 import { SafetyPanel } from '../safety/SafetyPanel';
 
+interface DriverSafetyPanelProps {
+  ride: Ride;
+  bookings: Booking[];
+  compact?: boolean;
+}
+
 /** Renders nothing unless the ride has a confirmed passenger. */
-export function DriverSafetyPanel({ ride, bookings }: { ride: Ride; bookings: Booking[] }) {
+export function DriverSafetyPanel({ ride, bookings, compact }: DriverSafetyPanelProps) {
   const { t } = useTranslation('trips');
   const { formatDateTime } = useFormatters();
   const names = bookings
@@ -32,6 +38,7 @@ export function DriverSafetyPanel({ ride, bookings }: { ride: Ride; bookings: Bo
   });
   return (
     <SafetyPanel
+      compact={compact}
       country={getTown(origin.town_id).country}
       routeCountries={listRouteCountries(ride.stops)}
       tripText={tripText}

@@ -6,7 +6,7 @@ import { useDateRangeText } from '../../hooks/cars/useDateRangeText';
 import { useRentalPlate } from '../../hooks/rentals/useRentalPlate';
 import { SafetyPanel } from '../safety/SafetyPanel';
 
-export function RentalSafetyPanel({ rental }: { rental: Rental }) {
+export function RentalSafetyPanel({ rental, compact }: { rental: Rental; compact?: boolean }) {
   const { t } = useTranslation('rentals');
   const getDateRangeText = useDateRangeText();
   const plate = useRentalPlate(rental);
@@ -18,5 +18,5 @@ export function RentalSafetyPanel({ rental }: { rental: Rental }) {
     owner: rental.owner.display_name,
     borrower: rental.borrower.display_name,
   });
-  return <SafetyPanel country={town.country} tripText={tripText} />;
+  return <SafetyPanel compact={compact} country={town.country} tripText={tripText} />;
 }

@@ -1,4 +1,5 @@
 import { getBookingActions } from '@ayari/domain/rides/actions';
+import { mayBeTravelling } from '@ayari/domain/rides/displayStatus';
 import type { Booking } from '@ayari/domain/rides/documents';
 import { getBookingStatus } from '@ayari/domain/rides/lifecycle';
 import { applyDelay } from '@ayari/domain/rides/schedule';
@@ -23,21 +24,33 @@ export function BookingDetails({ booking }: { booking: Booking }) {
   const nowMs = useNow();
   const tripCard = useTripCard(booking);
   const plate = tripCard.data?.plate;
-  const status = getBookingStatus(booking, nowMs);
   const rebookingSearch = getRebookingSearch(booking, nowMs);
-  const awaitsBoarding = status === 'accepted' && booking.boarded_at === null;
-  // A driver can mark the ride complete while the passenger is still in the car.
-  const mayBeTravelling = status === 'accepted' || (status === 'completed' && !booking.is_settled);
+  const awaitsBoarding =
+    getBookingStatus(booking, nowMs) === 'accepted' && booking.boarded_at === null;
   const hasStarted =
     !awaitsBoarding || nowMs >= applyDelay(booking.board_at, booking.delay_minutes);
+  const boardingCode = awaitsBoarding && (
+    <LoadableView loadable={tripCard}>
+      {(card) =>
+        card && (
+          <CodeBox
+            code={card.boarding_code}
+            label={t('boardingCode')}
+            hint={t('boardingCodeHint', { plate: card.plate })}
+          />
+        )
+      }
+    </LoadableView>
+  );
   // The key keeps an open SOS sheet mounted when the panel moves to the top.
-  const safetyPanel = mayBeTravelling && (
-    <TripSafetyPanel key="safety" booking={booking} plate={plate} />
+  const safetyPanel = mayBeTravelling(booking, nowMs) && (
+    <TripSafetyPanel key="safety" booking={booking} />
   );
 
   return (
     <>
       <BookingStatusCard booking={booking} />
+      {hasStarted && boardingCode}
       {hasStarted && safetyPanel}
       {rebookingSearch ? (
         <>
@@ -49,19 +62,7 @@ export function BookingDetails({ booking }: { booking: Booking }) {
       ) : (
         <BookingTripCard booking={booking} />
       )}
-      {awaitsBoarding && (
-        <LoadableView loadable={tripCard}>
-          {(card) =>
-            card && (
-              <CodeBox
-                code={card.boarding_code}
-                label={t('boardingCode')}
-                hint={t('boardingCodeHint', { plate: card.plate })}
-              />
-            )
-          }
-        </LoadableView>
-      )}
+      {!hasStarted && boardingCode}
       <DriverCard driver={booking.driver} car={booking.car} plate={plate} />
       {awaitsBoarding && booking.crosses_border && <BorderNotice />}
       {!hasStarted && safetyPanel}

@@ -22,10 +22,12 @@ interface SafetyPanelProps {
   routeCountries?: CountryCode[];
   /** Goes to other people, so it must not contain the boarding code. */
   tripText: string;
+  /** Only a small SOS button, for a screen's header. */
+  compact?: boolean;
 }
 
 /** Share my trip and SOS. Neither needs a connection. */
-export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPanelProps) {
+export function SafetyPanel({ country, routeCountries = [], tripText, compact }: SafetyPanelProps) {
   const { t } = useTranslation('safety');
   const navigation = useAppNavigation();
   const shareText = useShareText();
@@ -43,19 +45,33 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
     if (countries.length === 1) dialNumber(getEmergencyNumber(country));
   }
 
+  const sosControl = (
+    <>
+      <SosButton compact={compact} onTrigger={triggerSos} />
+      {isSosVisible && (
+        <SosSheet
+          countries={countries}
+          tripText={tripText}
+          onClose={() => setIsSosVisible(false)}
+        />
+      )}
+    </>
+  );
+  if (compact) return sosControl;
+
   return (
     <Section
       title={t('panel.title')}
       action={{ label: t('panel.tips'), onPress: () => navigation.navigate('SafetyTips') }}
     >
       <Card gap="sm">
+        {sosControl}
         <Button
           variant="secondary"
           icon="share-variant-outline"
           label={t('panel.share')}
           onPress={() => shareText(tripText)}
         />
-        <SosButton onTrigger={triggerSos} />
         {contacts.data?.length === 0 && (
           <MenuRow
             icon="account-heart-outline"
@@ -66,13 +82,6 @@ export function SafetyPanel({ country, routeCountries = [], tripText }: SafetyPa
         )}
         <LocationPermissionRow />
       </Card>
-      {isSosVisible && (
-        <SosSheet
-          countries={countries}
-          tripText={tripText}
-          onClose={() => setIsSosVisible(false)}
-        />
-      )}
     </Section>
   );
 }

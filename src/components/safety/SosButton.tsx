@@ -8,8 +8,9 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { radii, sizes, spacing, tones } from '../../constants/theme';
+import { sizes, spacing, tones } from '../../constants/theme';
 import { useConfirm } from '../../hooks/useConfirm';
+import { buttonStyles } from '../common/buttonStyles';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -18,8 +19,13 @@ const HOLD_MS = 1000;
 /** The fill is a progress indicator, so it also runs under reduced motion. */
 const FILL_TIMING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
+interface SosButtonProps {
+  compact?: boolean;
+  onTrigger: () => void;
+}
+
 /** A hold triggers it. A tap, which is all that a screen reader or a keyboard sends, asks first. */
-export function SosButton({ onTrigger }: { onTrigger: () => void }) {
+export function SosButton({ compact = false, onTrigger }: SosButtonProps) {
   const { t } = useTranslation('safety');
   const confirm = useConfirm();
   const [isHeld, setIsHeld] = useState(false);
@@ -54,36 +60,37 @@ export function SosButton({ onTrigger }: { onTrigger: () => void }) {
 
   return (
     <Touchable
-      label={t('sos.hold')}
+      label={t(compact ? 'sos.title' : 'sos.hold')}
       delayLongPress={HOLD_MS}
       onPressIn={startHold}
       onPressOut={endHold}
       onLongPress={completeHold}
       onPress={confirmTrigger}
-      style={styles.button}
+      style={[buttonStyles.button, styles.button, compact && styles.compact]}
     >
       <Animated.View style={[styles.fill, fillStyle]} />
-      <Icon name="alarm-light-outline" tone="danger" size={22} />
-      <Text variant="subtitle" selectable={false}>
-        {t(isHeld ? 'sos.holding' : 'sos.hold')}
-      </Text>
+      {compact ? (
+        <Text variant="captionStrong" selectable={false} maxFontSizeMultiplier={1.5}>
+          {t('sos.title')}
+        </Text>
+      ) : (
+        <>
+          <Icon name="alarm-light-outline" tone="danger" size={22} />
+          <Text variant="subtitle" align="center" selectable={false}>
+            {t(isHeld ? 'sos.holding' : 'sos.hold')}
+          </Text>
+        </>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
     overflow: 'hidden',
-    borderRadius: radii.button,
-    borderWidth: 1,
     borderColor: tones.danger.color,
     backgroundColor: tones.danger.tint,
   },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   fill: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: tones.danger.border },
 });

@@ -71,6 +71,7 @@ export const auth = {
     message:
       'You can’t book, offer, chat or pay for now. Upcoming trips and rentals were cancelled. The money in your wallet is still yours.',
     reason: 'Reason',
+    emergencyCall: 'Emergency: call {{number}}',
     noReason: 'No reason was recorded. Ask us for it.',
     reference: 'Account reference: {{id}}',
     wallet: 'See my wallet',

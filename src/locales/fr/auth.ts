@@ -75,6 +75,7 @@ export const auth: Translation<typeof english> = {
     message:
       'Vous ne pouvez plus réserver, proposer, discuter ni payer pour le moment. Vos trajets et locations à venir ont été annulés. L’argent de votre portefeuille reste à vous.',
     reason: 'Motif',
+    emergencyCall: 'Urgence : appeler le {{number}}',
     noReason: 'Aucun motif n’a été indiqué. Demandez-le-nous.',
     reference: 'Référence du compte : {{id}}',
     wallet: 'Voir mon portefeuille',

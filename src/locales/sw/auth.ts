@@ -74,6 +74,7 @@ export const auth: Translation<typeof english> = {
     message:
       'Kwa sasa huwezi kuweka nafasi, kutoa safari, kupiga gumzo wala kulipa. Safari na ukodishaji ujao umeghairiwa. Pesa za pochi yako bado ni zako.',
     reason: 'Sababu',
+    emergencyCall: 'Dharura: piga {{number}}',
     noReason: 'Hakuna sababu iliyoandikwa. Tuulize.',
     reference: 'Kumbukumbu ya akaunti: {{id}}',
     wallet: 'Angalia pochi yangu',

@@ -76,7 +76,12 @@ function RentalDetail({ rental, loadable }: { rental: Rental; loadable: Loadable
   }
 
   return (
-    <Screen title={t('title')} syncedAtMs={loadable.syncedAtMs} footer={renderNextStep()}>
+    <Screen
+      title={t('title')}
+      headerRight={isBookedRental(rental) && <RentalSafetyPanel compact rental={rental} />}
+      syncedAtMs={loadable.syncedAtMs}
+      footer={renderNextStep()}
+    >
       <RefreshFailure loadable={loadable} />
       <RentalStatusCard view={view} />
       {role === 'borrower' && phase === 'awaiting_funds' && <ShortfallButton rental={rental} />}
@@ -85,9 +90,9 @@ function RentalDetail({ rental, loadable }: { rental: Rental; loadable: Loadable
         <Callout tone="warning" message={t('returnDenied')} />
       )}
       <RentalTerms rental={rental} />
-      {isBookedRental(rental) && <RentalSafetyPanel rental={rental} />}
       <ConditionSection rental={rental} />
       <PartyCard person={otherParty} party={getOtherRole(role)} />
+      {isBookedRental(rental) && <RentalSafetyPanel rental={rental} />}
       <RentalPayment rental={rental} />
       <CarRules rules={rental.car.rules} />
       {isLiveRental(rental) && <InsuranceNote reader={role} />}

@@ -1,3 +1,4 @@
+import { mayBeTravelling } from '@ayari/domain/rides/displayStatus';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -5,13 +6,16 @@ import { LoadableView } from '../../components/common/LoadableView';
 import { Screen } from '../../components/common/Screen';
 import { BookingDetails } from '../../components/riding/BookingDetails';
 import { BrokenLinkScreen } from '../../components/riding/BrokenLinkScreen';
+import { TripSafetyPanel } from '../../components/riding/TripSafetyPanel';
 import { useBooking } from '../../hooks/riding/useBooking';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../types/navigation';
 
 export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   const { t } = useTranslation('booking');
   const uid = useCurrentUser().id;
+  const nowMs = useNow();
   const scrollRef = useRef<ScrollView>(null);
   const loadable = useBooking(route.params.bookingId);
 
@@ -30,12 +34,18 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   if (loadable.data === null || loadable.failure?.code === 'not_found') {
     return <BrokenLinkScreen title={t('title')} heading={t('missingTitle')} />;
   }
+  const booking = loadable.data?.passenger_id === uid ? loadable.data : null;
   return (
-    <Screen title={t('title')} syncedAtMs={loadable.syncedAtMs} scrollRef={scrollRef}>
+    <Screen
+      title={t('title')}
+      headerRight={
+        booking && mayBeTravelling(booking, nowMs) && <TripSafetyPanel compact booking={booking} />
+      }
+      syncedAtMs={loadable.syncedAtMs}
+      scrollRef={scrollRef}
+    >
       <LoadableView loadable={loadable}>
-        {(booking) =>
-          booking?.passenger_id === uid && <BookingDetails key={booking.id} booking={booking} />
-        }
+        {() => booking && <BookingDetails key={booking.id} booking={booking} />}
       </LoadableView>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { getEmergencyNumber } from '@ayari/domain/safety/emergencyNumbers';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
@@ -10,6 +11,7 @@ import { StatusCard } from '../../components/common/StatusCard';
 import { Text } from '../../components/common/Text';
 import { SupportContact } from '../../components/legal/SupportContact';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useDialler } from '../../hooks/safety/useDialler';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useAppDispatch } from '../../hooks/useStore';
 import { endSession } from '../../redux/sessionLifecycle';
@@ -30,11 +32,24 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
   const { t } = useTranslation('auth');
   const user = useCurrentUser();
   const signOut = useSignOut();
+  const dialNumber = useDialler();
 
   if (user.deleted_at) return <DeletedAccountScreen />;
 
+  const emergencyNumber = getEmergencyNumber(user.country);
   return (
-    <Screen header="none">
+    <Screen
+      header="none"
+      // A suspension can begin in the middle of a trip, and it hides the trip's SOS.
+      footer={
+        <Button
+          variant="destructive"
+          icon="phone"
+          label={t('suspended.emergencyCall', { number: emergencyNumber })}
+          onPress={() => dialNumber(emergencyNumber)}
+        />
+      }
+    >
       <StatusCard
         icon="account-lock-outline"
         tone="warning"
@@ -66,13 +81,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </MenuGroup>
-      <Button
-        variant="secondary"
-        icon="logout"
-        label={t('signOut.action')}
-
-        onPress={signOut}
-      />
+      <Button variant="secondary" icon="logout" label={t('signOut.action')} onPress={signOut} />
       <Text selectable variant="caption" tone="muted" align="center">
         {t('suspended.reference', { id: user.id })}
       </Text>
