@@ -8,7 +8,7 @@ import { buildCarListing, buildDateRange } from '../support/rentals';
 import { START_MS } from '../support/startTime';
 import { buildUser } from '../support/users';
 import { listCallInputs } from './support/backend';
-import { renderScreen, setOnline } from './support/renderApp';
+import { getCurrentRoute, renderApp, renderScreen, setOnline } from './support/renderApp';
 
 const owner = buildUser({ id: 'owner', display_name: 'Tunde' });
 const borrower = buildUser({ id: 'borrower', display_name: 'Amina' });
@@ -200,4 +200,22 @@ test('a condition record needs all four photos', async () => {
   );
   await pressControl('button', 'Save record');
   expect(await screen.findAllByText('Add this photo.')).toHaveLength(4);
+});
+
+describe('Home', () => {
+  function renderHome(startOffset: number, endOffset: number) {
+    const rental = { ...RENTAL, ...buildDateRange(START_MS, startOffset, endOffset) };
+    return renderApp({ user: borrower, documents: { ...DOCUMENTS, 'rentals/rental': rental } });
+  }
+
+  test('opens the next approved rental', async () => {
+    await renderHome(2, 3);
+    await pressControl('button', /Your next rental/);
+    expect(getCurrentRoute()).toMatchObject({ name: 'Rental', params: { rentalId: RENTAL.id } });
+  });
+
+  test('omits a rental that ended without a handover', async () => {
+    await renderHome(-3, -2);
+    expect(screen.queryByText('Toyota Corolla')).toBeNull();
+  });
 });

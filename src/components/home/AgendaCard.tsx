@@ -1,4 +1,5 @@
 import { getCarName } from '@ayari/domain/rentals/cars';
+import { getDayStartMs } from '@ayari/domain/rentals/dates';
 import { HOUR_MS } from '@ayari/domain/time/durations';
 import { useTranslation } from 'react-i18next';
 import type { Agenda } from '../../hooks/home/useAgenda';
@@ -6,6 +7,7 @@ import { formatRoute } from '../../hooks/riding/useTripFormatters';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { HighlightCard } from './HighlightCard';
+import { NextRentalCard } from './NextRentalCard';
 import { NextTripCard } from './NextTripCard';
 
 /** From this long before its start until it arrives, a trip takes priority over any request. */
@@ -16,7 +18,7 @@ export function AgendaCard({ agenda }: { agenda: Agenda }) {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useAppNavigation();
   const nowMs = useNow();
-  const { nextTrip } = agenda;
+  const { nextTrip, nextRental } = agenda;
   const [booking] = agenda.bookingRequests;
   const [rental] = agenda.rentalRequests;
 
@@ -44,6 +46,11 @@ export function AgendaCard({ agenda }: { agenda: Agenda }) {
         onPress={() => navigation.navigate('Rental', { rentalId: rental.id })}
       />
     );
+  }
+  if (nextRental) {
+    const rentalStartMs = getDayStartMs(nextRental.car, nextRental.start_date);
+    if (!nextTrip || rentalStartMs < nextTrip.startMs)
+      return <NextRentalCard rental={nextRental} />;
   }
   return nextTrip ? <NextTripCard trip={nextTrip} /> : null;
 }

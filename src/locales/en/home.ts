@@ -1,6 +1,7 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   request: 'Request to answer',
+  nextRental: 'Your next rental',
   trip: {
     driving: 'Your next drive',
     riding: 'Your next trip',

@@ -4,6 +4,7 @@ import type { home as english } from '../en/home';
 export const home: Translation<typeof english> = {
   greeting: 'Bonjour, {{name}}',
   request: 'Demande à traiter',
+  nextRental: 'Votre prochaine location',
   trip: {
     driving: 'Vous conduisez bientôt',
     riding: 'Votre prochain trajet',

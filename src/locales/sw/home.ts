@@ -4,6 +4,7 @@ import type { home as english } from '../en/home';
 export const home: Translation<typeof english> = {
   greeting: 'Habari, {{name}}',
   request: 'Ombi la kujibu',
+  nextRental: 'Ukodishaji wako ujao',
   trip: {
     driving: 'Utaendesha',
     riding: 'Safari yako ijayo',
