@@ -1,5 +1,6 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import type { TextStyle } from 'react-native';
+import { DefaultTheme } from 'react-native-paper';
 import { palette } from './palette';
 
 /** Appends an alpha channel to a `#RRGGBB` colour. `opacity` ranges from 0 to 1. */
@@ -125,14 +126,16 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
-/** What Paper's Modal and Switch read. Importing MD3DarkTheme would bundle the whole library. */
-export const paperTheme = {
+/** For Paper's Modal and Switch. Importing MD3DarkTheme would bundle the whole library. */
+export const paperTheme: typeof DefaultTheme = {
+  ...DefaultTheme,
   dark: true,
   colors: {
+    ...DefaultTheme.colors,
     primary: colors.accent,
     surface: colors.surface,
     backdrop: colors.backdrop,
-    elevation: { level0: colors.transparent, level1: colors.surfaceQuiet },
+    elevation: { ...DefaultTheme.colors.elevation, level1: colors.surfaceQuiet },
   },
 };
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '@ayari/domain/limits';
+import { MAX_BADGE_COUNT } from '../../constants/badges';
 import {
   buildChatListQuery,
   buildMessagesQuery,
@@ -9,14 +10,12 @@ import {
 import { defineLiveDocument, defineLiveList } from './resources';
 
 const SAVED_ROOM_COUNT = 10;
-/** The tab badge shows "9+" from here on. */
-const MAX_UNREAD_CHAT_COUNT = 10;
 
 export const chatListResource = defineLiveList('chatList', buildChatListQuery, { savedCount: 1 });
 
 export const unreadChatsResource = defineLiveList('unreadChats', buildUnreadChatsQuery, {
   savedCount: 1,
-  pageSize: MAX_UNREAD_CHAT_COUNT,
+  pageSize: MAX_BADGE_COUNT + 1,
 });
 
 export const membershipResource = defineLiveDocument('memberships', {

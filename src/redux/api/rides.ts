@@ -1,4 +1,5 @@
 import { LIMITS } from '@ayari/domain/limits';
+import { MAX_BADGE_COUNT } from '../../constants/badges';
 import {
   buildBookingRequestsQuery,
   buildPaidCancellationsQuery,
@@ -16,7 +17,7 @@ const MAX_BOOKINGS_PER_RIDE = LIMITS.rideSeats * (LIMITS.intermediateStops + 1);
 const NEARBY_DAY_PAGE_SIZE = 10;
 /** Small, because Home reads the first page at every start. My trips shares those listeners. */
 const UPCOMING_PAGE_SIZE = 5;
-const REQUEST_PAGE_SIZE = 10;
+const REQUEST_PAGE_SIZE = MAX_BADGE_COUNT + 1;
 
 export const rideResource = defineLiveDocument('rides', { savedCount: 10 });
 export const rideManifestResource = defineLiveDocument('rideManifests', { savedCount: 5 });
