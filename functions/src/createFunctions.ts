@@ -1,6 +1,6 @@
 import { CALLABLE_NAMES, type CallableName } from '@ayari/domain/contract';
 import { Refusal } from '@ayari/domain/errors';
-import { MINUTE_MS, SECOND_MS } from '@ayari/domain/time/durations';
+import { SECOND_MS } from '@ayari/domain/time/durations';
 import { decodeTimestamps } from '@ayari/domain/timestamps';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -15,7 +15,7 @@ import type { Server } from './core/server';
 import { dispatchCall } from './dispatchCall';
 import { FEATURES } from './features';
 import type { Ports } from './ports';
-import { runSweeps, SWEEP_TIME_LIMIT_MS } from './sweep';
+import { runSweeps, SWEEP_TIMEOUT_MS } from './sweep';
 import { TRIGGERS } from './triggers';
 
 type Region = string | Expression<string>;
@@ -79,7 +79,7 @@ function createTrigger(server: Server, region: Region, trigger: Trigger) {
 }
 
 function createSweepSchedule(server: Server, region: Region) {
-  const timeoutSeconds = (SWEEP_TIME_LIMIT_MS + MINUTE_MS) / SECOND_MS;
+  const timeoutSeconds = SWEEP_TIMEOUT_MS / SECOND_MS;
   return onSchedule({ region, schedule: 'every 1 minutes', timeoutSeconds }, async () => {
     logEvent('sweep_finished', { ...(await runSweeps(server)) });
   });

@@ -6,11 +6,11 @@ import { logError } from './core/log';
 import type { Server } from './core/server';
 import { FEATURES } from './features';
 
-/**
- * After this long, a run gives each remaining collection one page, and the next run continues.
- * Cloud Scheduler abandons a run after three minutes, and would then start an overlapping one.
- */
-export const SWEEP_TIME_LIMIT_MS = 2 * MINUTE_MS;
+/** Cloud Scheduler abandons a run after three minutes, and would then start an overlapping one. */
+export const SWEEP_TIMEOUT_MS = 3 * MINUTE_MS;
+
+/** After this long, a run gives each remaining collection one page, and the next run continues. */
+export const SWEEP_TIME_LIMIT_MS = SWEEP_TIMEOUT_MS - MINUTE_MS;
 
 export interface SweepCounts {
   processedCount: number;

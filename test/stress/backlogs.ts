@@ -1,6 +1,7 @@
 import { DAY_MS } from '@ayari/domain/time/durations';
 import { expect, onTestFinished } from 'vitest';
 
+import { SWEEP_TIME_LIMIT_MS, SWEEP_TIMEOUT_MS } from '../../functions/src/sweep';
 import { createAuditedServer, type AuditedServer } from '../simulation/auditedServer';
 import { uploadTestPhoto } from '../support/photos';
 import { buildDateRange, listTestCar, setUpRental } from '../support/rentals';
@@ -55,10 +56,18 @@ const DUE_DOCUMENT_CREATORS: Record<string, (server: AuditedServer) => Promise<u
 
 export const BACKLOG_COLLECTIONS = Object.keys(DUE_DOCUMENT_CREATORS);
 
-/**
- * Spreads at least `documentCount` due documents evenly over `collections`, each behind a malformed
- * document, and expects one run of the sweeps to clear them. A run stops at its time limit.
- */
+/** Runs the sweeps until a run ends before the time limit, which means that nothing is left. */
+async function clearBacklog(server: AuditedServer, runNumber = 1): Promise<number> {
+  const startMs = performance.now();
+  const { processedCount } = await server.runSweeps();
+  const durationMs = Math.round(performance.now() - startMs);
+  console.log(`Run ${runNumber} processed ${processedCount} documents in ${durationMs} ms.`);
+  expect(durationMs).toBeLessThan(SWEEP_TIMEOUT_MS);
+  if (durationMs < SWEEP_TIME_LIMIT_MS) return processedCount;
+  return processedCount + (await clearBacklog(server, runNumber + 1));
+}
+
+/** Spreads at least `documentCount` due documents over `collections`, behind malformed ones. */
 export async function expectBacklogCleared(
   collections: string[],
   documentCount: number,
@@ -71,7 +80,7 @@ export async function expectBacklogCleared(
     await server.db.doc(`${name}/${MALFORMED_ID}`).set({ due_at: new Date(0) });
   server.clock.advanceTime(BACKLOG_AGE_MS);
 
-  const { processedCount } = await server.runSweeps();
+  const processedCount = await clearBacklog(server);
 
   expect(processedCount).toBeGreaterThanOrEqual(documentCount);
   for (const name of collections) {
