@@ -4,6 +4,7 @@ import './src/locales/i18n';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { UiProvider } from './src/components/common/UiProvider';
@@ -12,6 +13,7 @@ import { useConnectionMonitor } from './src/hooks/useConnectionMonitor';
 import { useLanguagePreference } from './src/hooks/useLanguagePreference';
 import { useAppSelector } from './src/hooks/useStore';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { StorageWarning } from './src/navigation/StorageWarning';
 import { selectIsRestored } from './src/redux/slices/session';
 import { startSession } from './src/redux/sessionLifecycle';
 import { createStore } from './src/redux/store';
@@ -21,15 +23,21 @@ import type { AppSetup } from './src/types/setup';
 function AppContent({ Overlay }: Pick<AppSetup, 'Overlay'>) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useAppSelector(selectIsRestored);
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
   useLanguagePreference();
   useConnectionMonitor();
-  if (!isRestored || (!areFontsLoaded && !fontError)) return null;
+  // Not the navigator's onReady, which never fires if its first render throws.
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
   return (
     <UiProvider>
       <StatusBar style="light" />
       <ErrorBoundary>
-        <AppNavigator onReady={SplashScreen.hide} />
+        <AppNavigator />
       </ErrorBoundary>
+      <StorageWarning />
       {Overlay && <Overlay />}
     </UiProvider>
   );

@@ -46,7 +46,7 @@ export type RefusalCode =
   | SafetyRefusalCode
   | WalletRefusalCode;
 
-export type ConnectionFailureCode = 'offline' | 'outcome_unknown' | 'load_failed';
+export type DeviceFailureCode = 'offline' | 'outcome_unknown' | 'load_failed' | 'storage_full';
 
 /** Values for the message. Keys that end in `amount` (with `currency`) or `date` are formatted. */
 export interface FailureParams {
@@ -56,7 +56,7 @@ export interface FailureParams {
 
 /** Why a call or a read gave no result: a refusal, or a fault that the phone detects. */
 export interface Failure {
-  code: RefusalCode | ConnectionFailureCode;
+  code: RefusalCode | DeviceFailureCode;
   params: FailureParams;
 }
 

@@ -14,17 +14,12 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const DOCUMENT_TITLE = { formatter: () => 'Ayari' };
 
-export function AppNavigator({ onReady }: { onReady: () => void }) {
+export function AppNavigator() {
   const { stage, uid, user } = useSession();
   const linking = useMemo(() => createLinking(stage), [stage]);
   return (
     <CurrentUserContext value={user.data ?? null}>
-      <NavigationContainer
-        theme={navigationTheme}
-        linking={linking}
-        documentTitle={DOCUMENT_TITLE}
-        onReady={onReady}
-      >
+      <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
         <Stack.Navigator
           // A link that was opened while signed out is followed after sign-in.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

@@ -4,15 +4,17 @@ import { sendMessage } from '../services/chat';
 import { getNowMs } from '../services/setup';
 import type { OutboxEntry } from '../types/chat';
 import type { LocalPhoto } from '../types/photos';
+import { isTransientFailure } from '../utils/isTransientFailure';
 import { sendCommand } from './sendCommand';
 import { outbox, pauseConversation, removeEntries, updateEntry } from './slices/outbox';
 import type { AppThunk } from './store';
 import { selectStoredValue } from './storedValues';
 
-const TRANSIENT_CODES: Failure['code'][] = ['offline', 'outcome_unknown', 'busy'];
-
-function recordFailure({ conversationId, message }: OutboxEntry, failure: Failure) {
-  if (TRANSIENT_CODES.includes(failure.code)) return pauseConversation(conversationId);
+function recordFailure(
+  { conversationId, message }: OutboxEntry,
+  failure: Failure,
+): AppThunk<Promise<unknown>> {
+  if (isTransientFailure(failure)) return pauseConversation(conversationId);
   // A former member cannot open the room, so could never retry or delete the entry.
   if (failure.code === 'not_found') return removeEntries([message.id]);
   // An uploaded photo that no message uses is swept, so a retry uploads it again.
@@ -23,7 +25,7 @@ function recordFailure({ conversationId, message }: OutboxEntry, failure: Failur
   });
 }
 
-function uploadEntryPhoto(entry: OutboxEntry, { base64 }: LocalPhoto): AppThunk<Promise<void>> {
+function uploadEntryPhoto(entry: OutboxEntry, { base64 }: LocalPhoto): AppThunk<Promise<unknown>> {
   return async (dispatch) => {
     const result = await dispatch(sendCommand('uploadPhoto', { base64 }));
     if (!result.ok) return dispatch(recordFailure(entry, result.failure));
@@ -33,7 +35,7 @@ function uploadEntryPhoto(entry: OutboxEntry, { base64 }: LocalPhoto): AppThunk<
 }
 
 /** The rules compare `senderName` with the profile, which may have changed since the entry was made. */
-function sendEntryMessage(entry: OutboxEntry, senderName: string): AppThunk<Promise<void>> {
+function sendEntryMessage(entry: OutboxEntry, senderName: string): AppThunk<Promise<unknown>> {
   return async (dispatch) => {
     const { id, sender_id, text, photo_url } = entry.message;
     const draft = { id, sender_id, sender_name: senderName, text, photo_url };

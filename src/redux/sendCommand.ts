@@ -17,43 +17,52 @@ import { defineStoredValue, selectStoredValue, updateStoredValue } from './store
 
 /** A command that was sent and is not known to have succeeded. */
 interface OpenRequest {
+  name: CallableName;
   fingerprint: string;
   requestId: string;
-  isPayment: boolean;
   expiresAtMs: number;
 }
 
 const OPEN_REQUEST_LIFETIME_MS = DAY_MS;
 const MAX_OPEN_REQUESTS = 100;
 
+/** The app also sends these by itself, and none of them undoes another command. */
+const BACKGROUND_COMMANDS: CallableName[] = ['setLanguage', 'uploadPhoto', 'verifyBoardingCode'];
+
 const openRequests = defineStoredValue<OpenRequest[]>('openRequests', []);
 
 /** The same command with the same input gets the same id until it succeeds, across restarts. */
-function openRequest(fingerprint: string, isPayment: boolean): AppThunk<Promise<string>> {
+function openRequest(
+  name: CallableName,
+  fingerprint: string,
+): AppThunk<Promise<{ requestId: string; isSaved: boolean }>> {
   return async (dispatch, getState) => {
     const nowMs = getNowMs();
     const requests = selectStoredValue(getState(), openRequests).filter(
       (request) => request.expiresAtMs > nowMs,
     );
     const existing = requests.find((request) => request.fingerprint === fingerprint);
-    if (existing) return existing.requestId;
-    const expiresAtMs = nowMs + OPEN_REQUEST_LIFETIME_MS;
-    const created = { fingerprint, isPayment, requestId: randomUUID(), expiresAtMs };
-    await dispatch(
-      updateStoredValue(openRequests, () => [created, ...requests].slice(0, MAX_OPEN_REQUESTS)),
+    const others = requests.filter((request) => request !== existing);
+    const requestId = existing?.requestId ?? randomUUID();
+    const opened = { name, fingerprint, requestId, expiresAtMs: nowMs + OPEN_REQUEST_LIFETIME_MS };
+    const isSaved = await dispatch(
+      updateStoredValue(openRequests, () => [opened, ...others].slice(0, MAX_OPEN_REQUESTS)),
     );
-    return created.requestId;
+    return { requestId, isSaved };
   };
 }
 
 /**
- * Another payment keeps its id, so that retrying it never pays twice. Any other command loses its
- * id: this success may have undone it, and its replay would then skip a change that the user asks for.
+ * Another payment keeps its id, so that retrying it never pays twice. Any other command loses its id
+ * if this success may have undone it, because its replay would skip a change that the user asks for.
  */
-function closeRequest(fingerprint: string) {
-  return updateStoredValue(openRequests, (requests) =>
-    requests.filter((request) => request.isPayment && request.fingerprint !== fingerprint),
-  );
+function closeRequest(name: CallableName, fingerprint: string) {
+  function keepsId(request: OpenRequest): boolean {
+    if (request.fingerprint === fingerprint) return false;
+    if (contract[request.name].kind === 'payment') return true;
+    return BACKGROUND_COMMANDS.includes(name) && request.name !== name;
+  }
+  return updateStoredValue(openRequests, (requests) => requests.filter(keepsId));
 }
 
 export function sendCommand<Name extends CallableName>(
@@ -69,9 +78,13 @@ export function sendCommand<Name extends CallableName>(
       CryptoDigestAlgorithm.SHA256,
       JSON.stringify([name, input]),
     );
-    const requestId = await dispatch(openRequest(fingerprint, kind === 'payment'));
+    const { requestId, isSaved } = await dispatch(openRequest(name, fingerprint));
+    // Without its id on disk, a retry after a restart would pay twice.
+    if (kind === 'payment' && !isSaved) {
+      return { ok: false, failure: { code: 'storage_full', params: {} } };
+    }
     const result = await callFunction(name, input, requestId);
-    if (result.ok) await dispatch(closeRequest(fingerprint));
+    if (result.ok) await dispatch(closeRequest(name, fingerprint));
     // A lost call suggests a dead connection, which a new stream confirms or rules out.
     else if (result.failure.code === 'outcome_unknown') void restartBackendConnection();
     return result;

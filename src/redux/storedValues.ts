@@ -1,5 +1,10 @@
 import { writeStoredValue } from '../services/storage';
-import { selectUid, setStoredValue, type StorageScope } from './slices/session';
+import {
+  recordStorageFailure,
+  selectUid,
+  setStoredValue,
+  type StorageScope,
+} from './slices/session';
 import type { AppThunk, RootState } from './store';
 
 /** A JSON value that the phone owns and that survives a restart. Its writer keeps it bounded. */
@@ -23,18 +28,20 @@ export function selectStoredValue<Value>(state: RootState, stored: StoredValue<V
   return value === undefined ? stored.initialValue : (value as Value);
 }
 
-/** Changes the value in memory at once, and resolves when it is on disk. */
+/** Changes the value in memory at once, and resolves with whether it reached the disk. */
 export function updateStoredValue<Value>(
   stored: StoredValue<Value>,
   update: (current: Value) => Value,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const { name, scope } = stored;
     const uid = selectUid(getState());
     // A listener or a call that finishes after sign-out must leave nothing on the phone.
-    if (scope === 'account' && uid === null) return;
+    if (scope === 'account' && uid === null) return false;
     const value = update(selectStoredValue(getState(), stored));
     dispatch(setStoredValue({ scope, name, value }));
-    await writeStoredValue(scope === 'account' ? uid : null, name, value);
+    const isSaved = await writeStoredValue(scope === 'account' ? uid : null, name, value);
+    if (!isSaved) dispatch(recordStorageFailure());
+    return isSaved;
   };
 }

@@ -1,7 +1,7 @@
-import type { CommonRefusalCode, ConnectionFailureCode } from '@ayari/domain/errors';
+import type { CommonRefusalCode, DeviceFailureCode } from '@ayari/domain/errors';
 import type { RefusalTexts } from './refusalTexts';
 
-export const commonRefusals: RefusalTexts<CommonRefusalCode | ConnectionFailureCode> = {
+export const commonRefusals: RefusalTexts<CommonRefusalCode | DeviceFailureCode> = {
   offline: {
     en: 'You are offline. Connect and try again.',
     fr: 'Vous êtes hors ligne. Connectez-vous puis réessayez.',
@@ -11,6 +11,11 @@ export const commonRefusals: RefusalTexts<CommonRefusalCode | ConnectionFailureC
     en: 'We don’t know yet whether that went through. It is safe to retry: it will not happen twice.',
     fr: 'Nous ne savons pas encore si l’opération a abouti. Réessayez sans risque : elle ne sera pas faite deux fois.',
     sw: 'Bado hatujui kama imefanikiwa. Ni salama kujaribu tena: haitafanyika mara mbili.',
+  },
+  storage_full: {
+    en: 'Ayari can’t save anything on this phone. Free up some storage space.',
+    fr: 'Ayari ne peut rien enregistrer sur ce téléphone. Libérez de l’espace de stockage.',
+    sw: 'Ayari haiwezi kuhifadhi chochote kwenye simu hii. Futa baadhi ya vitu upate nafasi.',
   },
   load_failed: {
     en: 'We couldn’t load this. Check your connection and try again.',

@@ -8,19 +8,23 @@ interface SessionState {
   uid: string | null;
   /** The in-memory copy of what is saved on the phone. See storedValues.ts. */
   stored: Record<StorageScope, Values>;
+  /** A write has failed since the app started. */
+  hasStorageFailed: boolean;
 }
 
 const initialState: SessionState = {
   isRestored: false,
   uid: null,
   stored: { device: {}, account: {} },
+  hasStorageFailed: false,
 };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    restoreSession: (_, action: PayloadAction<Omit<SessionState, 'isRestored'>>) => ({
+    restoreSession: (state, action: PayloadAction<Pick<SessionState, 'uid' | 'stored'>>) => ({
+      ...state,
       ...action.payload,
       isRestored: true,
     }),
@@ -34,12 +38,17 @@ export const sessionSlice = createSlice({
     ) {
       state.stored[payload.scope][payload.name] = payload.value;
     },
+    recordStorageFailure(state) {
+      state.hasStorageFailed = true;
+    },
   },
   selectors: {
     selectUid: (state) => state.uid,
     selectIsRestored: (state) => state.isRestored,
+    selectHasStorageFailed: (state) => state.hasStorageFailed,
   },
 });
 
-export const { restoreSession, switchAccount, setStoredValue } = sessionSlice.actions;
-export const { selectUid, selectIsRestored } = sessionSlice.selectors;
+export const { restoreSession, switchAccount, setStoredValue, recordStorageFailure } =
+  sessionSlice.actions;
+export const { selectUid, selectIsRestored, selectHasStorageFailed } = sessionSlice.selectors;
