@@ -2,7 +2,9 @@ import { SECOND_MS } from '@ayari/domain/time/durations';
 import { useEffect } from 'react';
 import { setBackendReachable, setHasNetwork } from '../redux/slices/connection';
 import { selectUid } from '../redux/slices/session';
+import { watchForeground } from '../services/appState';
 import { restartBackendConnection, watchBackend, watchNetwork } from '../services/connection';
+import { useIsOffline } from './useIsOffline';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** A stream that is replaced within this time does not show the offline banner. */
@@ -11,6 +13,7 @@ const OUTAGE_DEBOUNCE_MS = 2 * SECOND_MS;
 export function useConnectionMonitor(): void {
   const dispatch = useAppDispatch();
   const uid = useAppSelector(selectUid);
+  const isOffline = useIsOffline();
 
   useEffect(() => {
     let hadNetwork = true;
@@ -35,4 +38,10 @@ export function useConnectionMonitor(): void {
       reportReachability(true);
     };
   }, [dispatch, uid]);
+
+  // The SDK's back-off of up to a minute is a timer, and timers stop in the background.
+  useEffect(() => {
+    if (!isOffline) return;
+    return watchForeground(() => void restartBackendConnection());
+  }, [isOffline]);
 }

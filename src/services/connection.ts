@@ -1,12 +1,20 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { watchForeground } from './appState';
 import { getFirebase } from './firebase';
 
 export function watchNetwork(onChange: (hasNetwork: boolean) => void): () => void {
   const reportState = (state: NetworkState) => onChange(state.isConnected !== false);
-  void getNetworkStateAsync().then(reportState);
+  const refreshState = () => void getNetworkStateAsync().then(reportState);
+  refreshState();
   const subscription = addNetworkStateListener(reportState);
-  return () => subscription.remove();
+  // Android reports no network to a background app under Data Saver or Doze, and expo-network
+  // sends no event when that restriction ends.
+  const stopWatchingForeground = watchForeground(refreshState);
+  return () => {
+    subscription.remove();
+    stopWatchingForeground();
+  };
 }
 
 /**

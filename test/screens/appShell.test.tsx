@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { restartBackendConnection } from '../../src/services/connection';
+import { failNextWrite, returnToForeground } from './support/device';
 import { getCurrentRoute, renderApp, renderScreen, setOnline } from './support/renderApp';
 
 test('a signed-in user starts on Home', async () => {
@@ -29,4 +31,22 @@ test('losing the network shows the offline banner', async () => {
   await setOnline(false);
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('returning to the foreground while offline reconnects at once', async () => {
+  await renderApp();
+  await setOnline(false);
+  restartBackendConnection.mockClear();
+
+  await returnToForeground();
+
+  expect(restartBackendConnection).toHaveBeenCalledTimes(1);
+});
+
+test('a failed write to storage shows a warning', async () => {
+  failNextWrite();
+
+  await renderApp();
+
+  expect(screen.getByText(/Free up some storage space/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { watchForeground } from '../../services/appState';
 import { hasLocationPermission, requestLocationPermission } from '../../services/location';
 
 export function useLocationPermission() {
@@ -10,8 +10,7 @@ export function useLocationPermission() {
     const checkPermission = async () => setIsMissing(!(await hasLocationPermission()));
     void checkPermission();
     // The user can grant it in the system settings and come back.
-    const subscription = AppState.addEventListener('change', () => void checkPermission());
-    return () => subscription.remove();
+    return watchForeground(() => void checkPermission());
   }, []);
 
   async function requestPermission(): Promise<void> {

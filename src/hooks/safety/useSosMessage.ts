@@ -4,7 +4,7 @@ import { getMapUrl, getPositionAge } from '@ayari/domain/safety/position';
 import { simplifyForSms } from '@ayari/domain/safety/smsText';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { watchForeground } from '../../services/appState';
 import { refreshPosition } from '../../services/emergency';
 import { getLastKnownPosition, type Position } from '../../services/location';
 import { useCurrentUser } from '../useCurrentUser';
@@ -22,10 +22,7 @@ function useLastKnownPosition(): Position | null {
     }
     void loadPosition();
     // The system can drop a location request while the dialler is in front.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void loadPosition();
-    });
-    return () => subscription.remove();
+    return watchForeground(() => void loadPosition());
   }, []);
   return position;
 }
