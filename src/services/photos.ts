@@ -10,7 +10,11 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { LocalPhoto, PhotoSource } from '../types/photos';
+
+/** On iOS the picker answers before its exit animation, during which no modal can be dismissed. */
+const IOS_PICKER_EXIT_MS = 600;
 
 export async function requestCameraAccess(): Promise<boolean> {
   return (await requestCameraPermissionsAsync()).granted;
@@ -27,6 +31,8 @@ export async function pickPhotoUris(source: PhotoSource, maxCount: number): Prom
           selectionLimit: maxCount,
           orderedSelection: true,
         });
+  if (Platform.OS === 'ios')
+    await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_EXIT_MS));
   return assets?.map((asset) => asset.uri) ?? [];
 }
 

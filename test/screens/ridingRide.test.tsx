@@ -64,6 +64,13 @@ describe('the booking sheet', () => {
     ]);
   });
 
+  test('stays open while its call is running', async () => {
+    await renderRide(buildRide(), { responses: { bookRide: () => new Promise(() => {}) } });
+    await submitBooking();
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: 'Request to book' })).toBeOnTheScreen();
+  });
+
   test('a link with invalid parameters books one seat for the whole route', async () => {
     const params = { fromTownId: 'unknown', toTownId: TOWN_IDS.ore, seats: NaN };
     await renderRide(buildRide(), { params });

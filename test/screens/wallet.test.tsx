@@ -1,7 +1,7 @@
 import { createEmptyBalance } from '@ayari/domain/wallet/balances';
 import { screen, userEvent } from '@testing-library/react-native';
-import { openBrowserAsync } from 'expo-web-browser';
-import { Share } from 'react-native';
+import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
+import { Platform, Share } from 'react-native';
 
 import * as listeners from '../../src/services/listeners';
 import { START_MS } from '../support/startTime';
@@ -11,6 +11,7 @@ import { getCurrentRoute, renderScreen, setDocuments } from './support/renderApp
 
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
+  dismissBrowser: jest.fn(() => Promise.reject(new Error('No browser is open'))),
   openBrowserAsync: jest.fn(() => Promise.resolve({ type: 'opened' })),
 }));
 
@@ -114,6 +115,19 @@ test('Withdraw leads to VerifyPhone without a verified phone', async () => {
   expect(getCurrentRoute().name).toBe('VerifyPhone');
 });
 
+test('Withdraw offers no retry once the amount of an unanswered call is edited', async () => {
+  const responses = { withdraw: new CallFailure('outcome_unknown') };
+  const documents = buildBalance({ amount: 5000 });
+  await renderScreen('Withdraw', undefined, { user, documents, responses });
+  await userEvent.press(screen.getByRole('radio', { name: '₦1,000' }));
+  await pressButton('Withdraw ₦1,000');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await userEvent.press(screen.getByRole('radio', { name: '₦2,000' }));
+
+  expect(screen.getByRole('button', { name: 'Withdraw ₦2,000' })).toBeOnTheScreen();
+});
+
 describe('Top up', () => {
   async function submitTopUp(response, url = '') {
     const documents = { 'topUps/operation': { ...TOP_UP, next_step: { type: 'checkout', url } } };
@@ -199,6 +213,15 @@ describe('Recharge', () => {
     expect(listCallInputs('topUp')).toEqual([{ amount: 700, currency: 'NGN' }]);
     expect(listCallInputs('recharge')).toHaveLength(2);
   });
+
+  if (Platform.OS === 'ios') {
+    test('keeps the payment sheet open until the checkout above it has closed', async () => {
+      dismissBrowser.mockReturnValueOnce(new Promise(() => {}));
+      await topUpShortfall();
+      await confirmTopUp();
+      expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    });
+  }
 
   test('does not pay again if the payment sheet was closed', async () => {
     await topUpShortfall();

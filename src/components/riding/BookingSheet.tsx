@@ -1,10 +1,11 @@
 import type { Ride, Segment } from '@ayari/domain/rides/documents';
 import { crossesBorder } from '@ayari/domain/rides/route';
 import { quoteSegment } from '@ayari/domain/rides/search';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingForm } from '../../hooks/riding/useBookingForm';
-import { delayStop, formatRoute, useTripFormatters } from '../../hooks/riding/useTripFormatters';
+import { delayStop, useTripFormatters } from '../../hooks/riding/useTripFormatters';
 import { useAvailableAmount } from '../../hooks/wallet/useAvailableAmount';
 import { BottomSheet } from '../common/BottomSheet';
 import { CheckboxRow } from '../common/CheckboxRow';
@@ -44,11 +45,16 @@ export function BookingSheet({ visible, onClose, onBooked, ...formOptions }: Boo
   const { fromStop, toStop, seatPrice, freeSeatCount } = quoteSegment(ride, segment);
   const total = formatAmount(form.amount, ride.currency);
 
+  function closeSheet() {
+    // Closing during the call would hide its result.
+    if (!form.command.isRunning) onClose();
+  }
+
   return (
     <BottomSheet
       visible={visible}
       title={t('sheet.title')}
-      onClose={onClose}
+      onClose={closeSheet}
       onHidden={bookingId ? () => onBooked(bookingId) : undefined}
       footer={
         <>

@@ -1,5 +1,6 @@
 import { formatPhone } from '@ayari/domain/phones/formatPhone';
 import { getMinimumWithdrawal, listWithdrawalPresets } from '@ayari/domain/wallet/withdrawals';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/common/Callout';
 import { Card } from '../../components/common/Card';
@@ -29,6 +30,10 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>) {
   const command = useCommand('withdraw');
   const { form, currency, setCurrency, amountText } = useAmountForm();
   const presets = listWithdrawalPresets(useAvailableAmount(currency) ?? 0, currency);
+
+  // Another amount is a second withdrawal, so its button must not promise a safe retry.
+  const { clearFailure } = command;
+  useEffect(() => clearFailure(), [amountText, clearFailure]);
 
   const submitForm = form.handleSubmit(async ({ amount }) => {
     const result = await command.run({ amount, currency });
