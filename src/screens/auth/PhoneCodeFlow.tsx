@@ -2,6 +2,7 @@ import { createPhoneTextSchema } from '@ayari/domain/phones/parsePhone';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 import { StepButton } from '../../components/auth/StepButton';
 import { StepHeading } from '../../components/auth/StepHeading';
@@ -33,6 +34,8 @@ export function PhoneCodeFlow({ title, message, initialPhone, verification }: Ph
     phone: initialText,
   });
   const submitPhone = form.handleSubmit(async ({ phone }) => {
+    // The code step's KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     if (await request.sendCode(phone)) setIsCodeStep(true);
   });
 
