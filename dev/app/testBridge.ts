@@ -6,7 +6,7 @@ export interface TestSettings {
 }
 
 /** Published by the dev entry for a browser test to call. */
-export interface TestActions {
+interface TestActions {
   signInWithToken: (customToken: string) => Promise<void>;
   refreshPanelState: () => Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../time/durations';
-import { getTown } from '../towns/towns';
+import { formatRoute } from '../towns/formatRoute';
 import type { ChatEvent, ChatTrip } from './documents';
 
 /** Covers a long journey or a late return, and the thanks that follow. */
@@ -17,5 +17,5 @@ export function isTripCurrent(trip: ChatTrip, nowMs: number): boolean {
 
 export function getTripTitle(trip: ChatTrip): string {
   if (trip.kind === 'rental') return trip.car_name;
-  return `${getTown(trip.from_town_id).name} → ${getTown(trip.to_town_id).name}`;
+  return formatRoute(trip.from_town_id, trip.to_town_id);
 }

@@ -10,7 +10,7 @@ import {
 } from './currencies';
 import { fromDecimalAmount } from './decimalAmount';
 
-export type AmountErrorCode =
+type AmountErrorCode =
   | 'amount_required'
   | 'amount_invalid'
   | 'amount_ambiguous'
@@ -19,7 +19,7 @@ export type AmountErrorCode =
   | 'amount_too_large'
   | 'amount_wrong_currency';
 
-export const MAX_AMOUNT_TEXT_LENGTH = 40;
+const MAX_AMOUNT_TEXT_LENGTH = 40;
 
 /** Captures the label before the number, the number, and the label after it. */
 const LABELLED_NUMBER = /^(\D*)(\d(?:[\d .,]*\d)?)(\D*)$/;

@@ -1,6 +1,7 @@
 import type { Language } from '../languages';
 import { formatAmount } from '../money/formatAmount';
 import { formatDate, formatDateTime } from '../time/formatDates';
+import { formatRoute } from '../towns/formatRoute';
 import { getTown } from '../towns/towns';
 import type { NoticeText } from './definition';
 import type { Notice, NoticeParams } from './documents';
@@ -18,7 +19,7 @@ function formatParams(params: NoticeParams, language: Language) {
     const origin = getTown(params.from_town_id);
     values.town = origin.name;
     if (params.to_town_id !== undefined) {
-      values.route = `${origin.name} → ${getTown(params.to_town_id).name}`;
+      values.route = formatRoute(origin.id, params.to_town_id);
     }
     if (params.event_at !== undefined) {
       values.time = formatDateTime(params.event_at, origin.time_zone, language);

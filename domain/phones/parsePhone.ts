@@ -12,7 +12,7 @@ import { createParserSchema } from '../text/createParserSchema';
 import { normalizeDigits } from '../text/normalizeDigits';
 import { formatPhone, getCallingCode, getPhoneCountry } from './formatPhone';
 
-export type PhoneErrorCode =
+type PhoneErrorCode =
   | 'phone_required'
   | 'phone_invalid'
   | 'phone_too_short'

@@ -4,7 +4,7 @@ import type { Point } from '../towns/geography';
 /** Five decimal places of a degree are about one metre. */
 const COORDINATE_DECIMALS = 5;
 
-export interface PositionAge {
+interface PositionAge {
   unit: 'now' | 'minutes' | 'hours' | 'days';
   count: number;
 }

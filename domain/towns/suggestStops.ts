@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { estimateRoad, getLogPopulation } from './estimateRoad';
 import { getDistanceKm, listTownsWithin, RADIANS_PER_DEGREE, type Point } from './geography';
 import { findMainRoadPath } from './mainRoads';
@@ -15,7 +16,6 @@ interface Candidate {
   score: number;
 }
 
-const MAX_SUGGESTION_COUNT = 8;
 const MAX_DETOUR_RATIO = 1.3;
 const MAX_MAIN_ROAD_DETOUR_RATIO = 1.4;
 const DETOUR_ALLOWANCE_KM = 20;
@@ -81,7 +81,7 @@ function isReachable(town: Town, road: Town[]): boolean {
 function selectStops(candidates: Candidate[], origin: Town, destination: Town): Town[] {
   const spacingKm = getDistanceKm(origin, destination) * SPACING_RATIO;
   const selected: Candidate[] = [];
-  while (selected.length < MAX_SUGGESTION_COUNT) {
+  while (selected.length < LIMITS.suggestedStops) {
     const routeTowns = [origin, destination, ...selected.map(({ town }) => town)];
     const [best] = candidates
       .filter(({ town, score }) => score >= MIN_SCORE && !routeTowns.includes(town))
@@ -129,7 +129,7 @@ export function estimateStops(origin: Town, destination: Town): Town[] {
   return selectStops(candidates, origin, destination);
 }
 
-/** Returns up to 8 cities that the road from `fromId` to `toId` likely passes, in road order. */
+/** Returns the main cities that the road from `fromId` to `toId` likely passes, in road order. */
 export function suggestStops(fromId: string, toId: string): Town[] {
   const origin = getTown(getCityId(fromId));
   const destination = getTown(getCityId(toId));

@@ -8,7 +8,7 @@ import { useAppSelector } from './useStore';
 
 export type SessionStage = 'signed_out' | 'loading' | 'setup' | 'active' | 'suspended';
 
-export interface Session {
+interface Session {
   stage: SessionStage;
   uid: string | null;
   user: Loadable<User | null>;

@@ -4,6 +4,7 @@ import type { Failure } from '@ayari/domain/errors';
 import { SECOND_MS } from '@ayari/domain/time/durations';
 import { doc, getDocFromServer, type FirestoreError } from 'firebase/firestore';
 import type { CallResult } from '../types/callResult';
+import { resolveWithin } from '../utils/resolveWithin';
 import { getFirebase } from './firebase';
 import { createMessageIfAbsent, updateReadMarker, type MessageDraft } from './queries/chat';
 
@@ -34,12 +35,8 @@ async function writeMessage(conversationId: string, draft: MessageDraft): Promis
 }
 
 export function sendMessage(conversationId: string, draft: MessageDraft): Promise<SendResult> {
-  return new Promise((resolve) => {
-    const timeout = setTimeout(() => resolve(createFailure('outcome_unknown')), SEND_TIMEOUT_MS);
-    void writeMessage(conversationId, draft)
-      .then(resolve)
-      .finally(() => clearTimeout(timeout));
-  });
+  const timeoutResult = createFailure('outcome_unknown');
+  return resolveWithin(writeMessage(conversationId, draft), SEND_TIMEOUT_MS, timeoutResult);
 }
 
 /** A lost or refused write needs no handling: the room writes the marker again when it next opens. */

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@ayari/domain/time/durations';
 import type { Point } from '@ayari/domain/towns/geography';
 import * as Location from 'expo-location';
+import { resolveWithin } from '../utils/resolveWithin';
 
 export interface Position extends Point {
   measuredAtMs: number;
@@ -35,16 +36,9 @@ export async function getCurrentPosition(): Promise<Position | null> {
   const recentPosition = await getLastKnownPosition(MAX_POSITION_AGE_MS);
   if (recentPosition) return recentPosition;
 
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    void Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Low,
-      mayShowUserSettingsDialog: false,
-    })
-      .then(toPosition, () => null)
-      .then((position) => {
-        clearTimeout(timer);
-        resolve(position);
-      });
-  });
+  const position = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Low,
+    mayShowUserSettingsDialog: false,
+  }).then(toPosition, () => null);
+  return resolveWithin(position, POSITION_TIMEOUT_MS, null);
 }

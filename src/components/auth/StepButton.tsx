@@ -1,7 +1,8 @@
 import type { Failure } from '@ayari/domain/errors';
 import { useTranslation } from 'react-i18next';
+import { isTransientFailure } from '../../utils/isTransientFailure';
 import { CommandButton } from '../common/CommandButton';
-import { isTransientFailure, StepFailure } from './StepFailure';
+import { StepFailure } from './StepFailure';
 
 interface StepButtonProps {
   label: string;

@@ -3,19 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFailureText } from '../../hooks/useFailureText';
 import { Callout } from '../common/Callout';
 
-const TRANSIENT_CODES: readonly Failure['code'][] = [
-  'outcome_unknown',
-  'offline',
-  'busy',
-  'sms_failed',
-  'provider_unavailable',
-];
-
-/** True if sending the same request again can succeed. */
-export function isTransientFailure(failure: Failure | null): boolean {
-  return failure !== null && TRANSIENT_CODES.includes(failure.code);
-}
-
 export function StepFailure({ failure }: { failure: Failure | null }) {
   const { t } = useTranslation('auth');
   const getFailureText = useFailureText();

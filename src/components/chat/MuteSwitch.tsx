@@ -1,7 +1,7 @@
 import type { Membership } from '@ayari/domain/chat/documents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureToast } from '../../hooks/chat/useFailureToast';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import { useCommand } from '../../hooks/useCommand';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SwitchRow } from '../common/SwitchRow';

@@ -1,6 +1,7 @@
 import type { ChatTrip, Message } from '@ayari/domain/chat/documents';
 import { getTripTitle } from '@ayari/domain/chat/trips';
 import { getTown } from '@ayari/domain/towns/towns';
+import { useDateRangeText } from '../../hooks/cars/useDateRangeText';
 import { useMessageText } from '../../hooks/chat/useMessageText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -17,11 +18,12 @@ export function TripEventCard({ message, trip }: { message: Message; trip: ChatT
   const navigation = useAppNavigation();
   const isRequester = useCurrentUser().id === message.sender_id;
   const describeMessage = useMessageText();
-  const { formatDate, formatDateTime } = useFormatters();
+  const getDateRangeText = useDateRangeText();
+  const { formatDateTime } = useFormatters();
   const schedule =
     trip.kind === 'booking'
       ? formatDateTime(trip.board_at, getTown(trip.from_town_id).time_zone)
-      : [...new Set([trip.start_date, trip.end_date])].map(formatDate).join(' – ');
+      : getDateRangeText(trip);
 
   function openTrip() {
     if (trip.kind === 'rental') navigation.navigate('Rental', { rentalId: trip.rental_id });

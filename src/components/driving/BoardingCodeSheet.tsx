@@ -7,6 +7,7 @@ import { usePendingBoardingCodes } from '../../hooks/driving/usePendingBoardingC
 import { useCommand } from '../../hooks/useCommand';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useToast } from '../../hooks/useToast';
+import { isTransientFailure } from '../../utils/isTransientFailure';
 import { BottomSheet } from '../common/BottomSheet';
 import { Callout } from '../common/Callout';
 import { CodeInput } from '../common/CodeInput';
@@ -40,7 +41,7 @@ export function BoardingCodeSheet({ booking, visible, onClose }: BoardingCodeShe
     if (result.ok) {
       closeSheet();
       showToast({ message: t('boarding.verified', { name }) });
-    } else if (result.failure.code === 'offline' || result.failure.code === 'outcome_unknown') {
+    } else if (isTransientFailure(result.failure)) {
       await saveCode({ bookingId: booking.id, passengerName: name, code });
       closeSheet();
     }

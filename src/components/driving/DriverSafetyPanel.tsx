@@ -1,8 +1,9 @@
 import type { Booking, Ride, RideStop } from '@ayari/domain/rides/documents';
 import { getStop, listRouteCountries } from '@ayari/domain/rides/route';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
-import { delayStop, formatRoute } from '../../hooks/riding/useTripFormatters';
+import { delayStop } from '../../hooks/riding/useTripFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useResource } from '../../hooks/useResource';
 import { rideManifestResource } from '../../redux/api/rides';

@@ -1,7 +1,8 @@
 import type { Booking } from '@ayari/domain/rides/documents';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { useTranslation } from 'react-i18next';
 import { useDirectChat } from '../../hooks/chat/useDirectChat';
-import { delayStop, formatRoute, useTripFormatters } from '../../hooks/riding/useTripFormatters';
+import { delayStop, useTripFormatters } from '../../hooks/riding/useTripFormatters';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';

@@ -1,9 +1,9 @@
 import { getCarName } from '@ayari/domain/rentals/cars';
 import { getDayStartMs } from '@ayari/domain/rentals/dates';
 import { HOUR_MS } from '@ayari/domain/time/durations';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { useTranslation } from 'react-i18next';
 import type { Agenda } from '../../hooks/home/useAgenda';
-import { formatRoute } from '../../hooks/riding/useTripFormatters';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { HighlightCard } from './HighlightCard';

@@ -1,6 +1,7 @@
 import type { Trip } from '@ayari/domain/rides/nextTrip';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { useTranslation } from 'react-i18next';
-import { formatRoute, useTripFormatters } from '../../hooks/riding/useTripFormatters';
+import { useTripFormatters } from '../../hooks/riding/useTripFormatters';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { HighlightCard } from './HighlightCard';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSearchLabels } from '../../hooks/riding/useSearchLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommand } from '../../hooks/useCommand';
-import { useFailureText } from '../../hooks/useFailureText';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import { useToast } from '../../hooks/useToast';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -17,7 +17,7 @@ export function RouteAlertRow({ alert }: { alert: RouteAlert }) {
   const { t } = useTranslation('rides');
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const getFailureText = useFailureText();
+  const showFailure = useFailureToast();
   const command = useCommand('removeRouteAlert');
   const criteria = toSearchCriteria(alert);
   const { route, day, filters } = useSearchLabels(criteria);
@@ -25,7 +25,7 @@ export function RouteAlertRow({ alert }: { alert: RouteAlert }) {
   async function removeAlert() {
     const result = await command.run({ alert_id: alert.id });
     if (result.ok) showToast({ message: t('alerts.removed') });
-    else showToast({ message: getFailureText(result.failure), tone: 'danger' });
+    else showFailure(result.failure);
   }
 
   return (

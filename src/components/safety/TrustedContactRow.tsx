@@ -1,7 +1,7 @@
 import { formatPhone } from '@ayari/domain/phones/formatPhone';
 import type { TrustedContact } from '@ayari/domain/safety/documents';
 import { useTranslation } from 'react-i18next';
-import { useFailureToast } from '../../hooks/chat/useFailureToast';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { IconButton } from '../common/IconButton';

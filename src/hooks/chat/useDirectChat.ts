@@ -2,7 +2,7 @@ import { getDirectConversationId } from '@ayari/domain/chat/ids';
 import { useCommand } from '../useCommand';
 import { useCurrentUser } from '../useCurrentUser';
 import { useIsOffline } from '../useIsOffline';
-import { useFailureToast } from './useFailureToast';
+import { useFailureToast } from '../useFailureToast';
 import { useSavedChats } from './useSavedChats';
 
 /** Creates the direct conversation with a person if need be, and passes its id to `onOpen`. */

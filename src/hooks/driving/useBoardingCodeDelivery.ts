@@ -1,8 +1,8 @@
-import type { Failure } from '@ayari/domain/errors';
 import { SECOND_MS } from '@ayari/domain/time/durations';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PendingBoardingCode } from '../../redux/slices/driving';
+import { isTransientFailure } from '../../utils/isTransientFailure';
 import { useCommand } from '../useCommand';
 import { useFailureText } from '../useFailureText';
 import { useIsOffline } from '../useIsOffline';
@@ -10,7 +10,6 @@ import { useToast } from '../useToast';
 import { usePendingBoardingCodes } from './usePendingBoardingCodes';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
-const TRANSIENT_CODES: Failure['code'][] = ['offline', 'outcome_unknown', 'busy'];
 
 /** Sends the saved boarding codes one at a time while there is a connection, and reports each. */
 export function useBoardingCodeDelivery(): void {
@@ -24,7 +23,7 @@ export function useBoardingCodeDelivery(): void {
 
   const sendCode = useEffectEvent(async (entry: PendingBoardingCode) => {
     const result = await command.run({ booking_id: entry.bookingId, code: entry.code });
-    if (!result.ok && TRANSIENT_CODES.includes(result.failure.code)) return;
+    if (!result.ok && isTransientFailure(result.failure)) return;
     const name = entry.passengerName;
     if (result.ok) showToast({ message: t('boarding.verified', { name }) });
     // `invalid_state` means that the booking has ended or boarded, so its code no longer matters.

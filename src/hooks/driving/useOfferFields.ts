@@ -1,13 +1,12 @@
-import { LIMITS } from '@ayari/domain/limits';
 import type { StopDraft } from '@ayari/domain/rides/contract';
 import { getStop } from '@ayari/domain/rides/route';
-import { getLocalDate } from '@ayari/domain/time/zonedTime';
+import { getSearchDateRange } from '@ayari/domain/search/criteria';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { OfferValues } from '../../types/offer';
 import { useCurrentUser } from '../useCurrentUser';
 import { useNow } from '../useNow';
-import { findRouteTownIds, getRouteCurrency, remapLegPriceTexts } from './offerValues';
+import { findRouteTownIds, getRouteCurrency, remapLegPriceTexts } from '../../utils/offerValues';
 import type { Offer } from './useOfferSchema';
 
 /** The offer form of the enclosing FormProvider, with its current values. */
@@ -37,8 +36,7 @@ export function useOfferFields() {
     values,
     origin,
     townIds: findRouteTownIds(values),
-    minDate: getLocalDate(nowMs, origin.time_zone),
-    maxDate: getLocalDate(nowMs + LIMITS.departureHorizonMs, origin.time_zone),
+    ...getSearchDateRange(origin.id, nowMs),
     setField,
     setRoute,
   };

@@ -15,7 +15,7 @@ import type { OfferValues } from '../../types/offer';
 import { useFailureText } from '../useFailureText';
 import { useFormatters } from '../useFormatters';
 import { useNow } from '../useNow';
-import { listLegPriceTexts } from './offerValues';
+import { listLegPriceTexts } from '../../utils/offerValues';
 
 export type Offer = RideDraft & { repeat: Recurrence | null };
 

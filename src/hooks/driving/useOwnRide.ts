@@ -2,7 +2,7 @@ import type { Failure } from '@ayari/domain/errors';
 import type { Ride } from '@ayari/domain/rides/documents';
 import { rideResource, upcomingRidesResource } from '../../redux/api/rides';
 import type { Loadable } from '../../types/loadable';
-import { useListedDocument } from '../riding/useListedDocument';
+import { useListedDocument } from '../useListedDocument';
 import { useCurrentUser } from '../useCurrentUser';
 
 const NOT_FOUND: Failure = { code: 'not_found', params: {} };

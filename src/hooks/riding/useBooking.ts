@@ -9,7 +9,7 @@ import {
 } from '../../redux/api/rides';
 import { upcomingTripCardsResource } from '../../redux/api/riding';
 import { useResource } from '../useResource';
-import { useListedDocument } from './useListedDocument';
+import { useListedDocument } from '../useListedDocument';
 
 export function useBooking(bookingId: string) {
   return useListedDocument(bookingResource, upcomingBookingsResource, bookingId);

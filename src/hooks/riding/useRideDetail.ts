@@ -9,7 +9,7 @@ import type { RidingParams } from '../../types/routes/riding';
 import { useCurrentUser } from '../useCurrentUser';
 import { useNow } from '../useNow';
 import { useResource } from '../useResource';
-import { useListedDocument } from './useListedDocument';
+import { useListedDocument } from '../useListedDocument';
 
 type RideDetailParams = RidingParams['RideDetail'];
 

@@ -1,8 +1,8 @@
 import type { SearchCriteria } from '@ayari/domain/search/criteria';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
-import { formatRoute } from './useTripFormatters';
 
 export function useSearchLabels({ fromTownId, toTownId, date, seats, womenOnly }: SearchCriteria) {
   const { t } = useTranslation('common');

@@ -12,10 +12,6 @@ export function delayStop<Stop extends TimedStop>(stop: Stop, delayMinutes: numb
   return { ...stop, stop_at: applyDelay(stop.stop_at, delayMinutes) };
 }
 
-export function formatRoute(fromTownId: string, toTownId: string): string {
-  return `${getTown(fromTownId).name} → ${getTown(toTownId).name}`;
-}
-
 /** `useFormatters`, plus durations and the times of stops, each in its own town's time zone. */
 export function useTripFormatters() {
   const { t } = useTranslation('rides');

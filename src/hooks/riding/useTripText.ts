@@ -1,9 +1,9 @@
 import type { Booking } from '@ayari/domain/rides/documents';
 import { applyDelay } from '@ayari/domain/rides/schedule';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
-import { formatRoute } from './useTripFormatters';
 
 /** The trip as plain text for another person. It has absolute dates and no boarding code. */
 export function useTripText(booking: Booking, plate: string | undefined): string {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFailureToast } from '../chat/useFailureToast';
+import { useFailureToast } from '../useFailureToast';
 import { useBlockedIds } from '../useBlockedIds';
 import { useCommand } from '../useCommand';
 import { useConfirm } from '../useConfirm';

@@ -11,7 +11,7 @@ const SENT_ENTRY_LIFETIME_MS = 10 * SECOND_MS;
 /** In the order of sending. */
 export const outbox = defineStoredValue<OutboxEntry[]>('outbox', []);
 
-export type OutboxLimit = 'outboxMessages' | 'outboxPhotos';
+type OutboxLimit = 'outboxMessages' | 'outboxPhotos';
 
 function isExpired(entry: OutboxEntry): boolean {
   return entry.status === 'sent' && getNowMs() - entry.message.created_at > SENT_ENTRY_LIFETIME_MS;

@@ -3,7 +3,7 @@ import { toRepeatDraft, toReturnDraft } from '@ayari/domain/rides/drafts';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/common/Callout';
 import { OfferForm } from '../../components/driving/offer/OfferForm';
-import { restrictWomenOnly, toOfferValues } from '../../hooks/driving/offerValues';
+import { restrictWomenOnly, toOfferValues } from '../../utils/offerValues';
 import { useOfferSchema } from '../../hooks/driving/useOfferSchema';
 import { usePublishOffer } from '../../hooks/driving/usePublishOffer';
 import { useCurrentUser } from '../../hooks/useCurrentUser';

@@ -4,7 +4,7 @@ import { toRideDraft } from '@ayari/domain/rides/drafts';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/common/Callout';
 import { OfferForm } from '../../components/driving/offer/OfferForm';
-import { toOfferValues } from '../../hooks/driving/offerValues';
+import { toOfferValues } from '../../utils/offerValues';
 import { useOfferSchema, type Offer } from '../../hooks/driving/useOfferSchema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommand } from '../../hooks/useCommand';

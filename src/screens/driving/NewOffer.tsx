@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/common/Callout';
 import { OfferForm } from '../../components/driving/offer/OfferForm';
-import { createBlankOffer, restrictWomenOnly } from '../../hooks/driving/offerValues';
+import { createBlankOffer, restrictWomenOnly } from '../../utils/offerValues';
 import { useOfferSchema } from '../../hooks/driving/useOfferSchema';
 import { usePublishOffer } from '../../hooks/driving/usePublishOffer';
 import { useConfirm } from '../../hooks/useConfirm';

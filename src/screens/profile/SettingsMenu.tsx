@@ -5,23 +5,21 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useCommand } from '../../hooks/useCommand';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useFailureText } from '../../hooks/useFailureText';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useToast } from '../../hooks/useToast';
 import { LANGUAGE_NAMES, LanguageSheet } from '../auth/LanguageSheet';
 
 export function SettingsMenu() {
   const { t } = useTranslation(['profile', 'auth']);
   const user = useCurrentUser();
   const language = useLanguage();
-  const showToast = useToast();
-  const getFailureText = useFailureText();
+  const showFailure = useFailureToast();
   const command = useCommand('setSmsNotices');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function setSmsNotices(isEnabled: boolean) {
     const result = await command.run({ sms_notices: isEnabled });
-    if (!result.ok) showToast({ tone: 'danger', message: getFailureText(result.failure) });
+    if (!result.ok) showFailure(result.failure);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { searchCriteriaSchema, type SearchCriteria } from '@ayari/domain/search/criteria';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/common/PagedList';
@@ -10,7 +11,6 @@ import { NoRides } from '../../components/riding/NoRides';
 import { ResultCount } from '../../components/riding/ResultCount';
 import { useRecordSearch } from '../../hooks/riding/useRecentSearches';
 import { useSearchResults } from '../../hooks/riding/useRideMatches';
-import { formatRoute } from '../../hooks/riding/useTripFormatters';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../types/navigation';
 

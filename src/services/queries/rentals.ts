@@ -3,7 +3,7 @@ import { CLOSED_RENTAL_STATUSES, LIVE_RENTAL_STATUSES } from '@ayari/domain/rent
 import { orderBy, query, where } from 'firebase/firestore';
 import { getCollection, type QueryBuilder } from './references';
 
-export interface RentalListArg {
+interface RentalListArg {
   uid: string;
   role: RentalRole;
 }

@@ -1,8 +1,8 @@
 import { getStop } from '@ayari/domain/rides/route';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { useTranslation } from 'react-i18next';
-import { listLegPriceTexts } from '../../../hooks/driving/offerValues';
+import { listLegPriceTexts } from '../../../utils/offerValues';
 import { useOfferFields } from '../../../hooks/driving/useOfferFields';
-import { formatRoute } from '../../../hooks/riding/useTripFormatters';
 import { Text } from '../../common/Text';
 import { AmountField } from '../../fields/AmountField';
 import { OfferField } from './OfferField';

@@ -3,7 +3,7 @@ import { getStop } from '@ayari/domain/rides/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStop } from '../../../hooks/driving/offerValues';
+import { createStop } from '../../../utils/offerValues';
 import { useOfferFields } from '../../../hooks/driving/useOfferFields';
 import { Card } from '../../common/Card';
 import { Divider } from '../../common/Divider';

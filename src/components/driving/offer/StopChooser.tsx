@@ -4,7 +4,7 @@ import { suggestStops } from '@ayari/domain/towns/suggestStops';
 import { getCityId, getTown } from '@ayari/domain/towns/towns';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStop } from '../../../hooks/driving/offerValues';
+import { createStop } from '../../../utils/offerValues';
 import { useOfferFields } from '../../../hooks/driving/useOfferFields';
 import { useToast } from '../../../hooks/useToast';
 import { FieldFrame } from '../../common/FieldFrame';

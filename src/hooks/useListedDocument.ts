@@ -1,7 +1,7 @@
-import type { Resource } from '../../redux/api/defineResource';
-import type { Loadable } from '../../types/loadable';
-import { useResource } from '../useResource';
-import { useStoredValue } from '../useStoredValue';
+import type { Resource } from '../redux/api/defineResource';
+import type { Loadable } from '../types/loadable';
+import { useResource } from './useResource';
+import { useStoredValue } from './useStoredValue';
 
 /**
  * A live document that falls back on its row in a saved list, so that it opens at once, and opens

@@ -6,7 +6,7 @@ import type { RideDraft, StopDraft } from '@ayari/domain/rides/contract';
 import { suggestLegPrices } from '@ayari/domain/rides/pricing';
 import { getStop, listRideCurrencies } from '@ayari/domain/rides/route';
 import { getTown } from '@ayari/domain/towns/towns';
-import type { OfferValues } from '../../types/offer';
+import type { OfferValues } from '../types/offer';
 
 const DEFAULT_SEAT_COUNT = 3;
 
