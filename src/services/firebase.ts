@@ -6,9 +6,10 @@ import {
   initializeAuth,
   type Auth,
 } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import { initializeFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { Platform } from 'react-native';
+import { FIRESTORE_SETTINGS } from './firestoreSettings';
 import { getSetup } from './setup';
 
 export interface FirebaseClients {
@@ -26,7 +27,7 @@ function createClients(): FirebaseClients {
     Platform.OS === 'web' ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
   const created = {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, FIRESTORE_SETTINGS),
     functions: getFunctions(app),
   };
   connectFirebase?.(created);
