@@ -13,7 +13,7 @@ const HEAVY_PACKAGE_ROOTS = {
 };
 const HEAVY_PAPER_EXPORTS = {
   regex: '^react-native-paper$',
-  allowImportNames: ['Modal', 'Switch', 'ThemeProvider'],
+  allowImportNames: ['DefaultTheme', 'Modal', 'Switch', 'ThemeProvider'],
   message: 'Most other exports bundle the whole icon font. Check with "npm run bench -- android".',
 };
 const DEVELOPMENT_CODE = banDirectories(
