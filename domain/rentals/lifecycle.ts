@@ -9,7 +9,7 @@ type Actor = RentalRole | 'system';
 export type RentalEvent = 'approve' | 'decline' | 'cancel' | 'handOver' | 'return' | 'refund';
 
 /** These statuses take the car's days. */
-export const BOOKED_RENTAL_STATUSES: readonly RentalStatus[] = ['approved', 'active'];
+const BOOKED_RENTAL_STATUSES: readonly RentalStatus[] = ['approved', 'active'];
 export const LIVE_RENTAL_STATUSES: readonly RentalStatus[] = [
   'requested',
   ...BOOKED_RENTAL_STATUSES,
@@ -52,7 +52,7 @@ export function getOtherRole(role: RentalRole): RentalRole {
   return role === 'owner' ? 'borrower' : 'owner';
 }
 
-export function getRentalEndMs(rental: Rental): number {
+function getRentalEndMs(rental: Rental): number {
   return getDayEndMs(rental.car, rental.end_date);
 }
 

@@ -22,7 +22,7 @@ export const stopDraftSchema = z
   })
   .strict();
 
-export const rideCarSchema = z
+const rideCarSchema = z
   .object({
     description: createLineSchema(1, LIMITS.carTextLength),
     colour: createLineSchema(0, LIMITS.carTextLength),
@@ -58,7 +58,7 @@ export const recurrenceSchema = z
   })
   .strict();
 
-export const boardingCodeSchema = z
+const boardingCodeSchema = z
   .string()
   .transform(normalizeDigits)
   .pipe(z.string().regex(/^\d+$/).length(LIMITS.boardingCodeDigits));

@@ -4,13 +4,13 @@ import type { Booking, BookingStatus, Ride, RideStatus } from './documents';
 
 export type TripRole = 'driver' | 'passenger';
 /** `system` is a deadline or a moderator. */
-export type Actor = TripRole | 'system';
+type Actor = TripRole | 'system';
 
-export type RideEvent = 'depart' | 'complete' | 'cancel';
+type RideEvent = 'depart' | 'complete' | 'cancel';
 export type BookingEvent = 'accept' | 'decline' | 'expire' | 'cancel' | 'complete' | 'refund';
 
 /** Before departure, `seats_free` alone decides between these two. */
-export const SCHEDULED_RIDE_STATUSES: readonly RideStatus[] = ['open', 'full'];
+const SCHEDULED_RIDE_STATUSES: readonly RideStatus[] = ['open', 'full'];
 export const LIVE_RIDE_STATUSES: readonly RideStatus[] = [...SCHEDULED_RIDE_STATUSES, 'departed'];
 export const CLOSED_RIDE_STATUSES: readonly RideStatus[] = ['completed', 'cancelled'];
 

@@ -1,7 +1,7 @@
 import { Refusal } from '@ayari/domain/errors';
 import type { Booking } from '@ayari/domain/rides/documents';
 import { hasOpenDispute } from '@ayari/domain/rides/lifecycle';
-import { getTown } from '@ayari/domain/towns/towns';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import type { Handler } from '../core/handler';
 import { openReport } from '../core/reports';
 import type { Transaction } from '../core/transaction';
@@ -24,7 +24,7 @@ async function collectEvidence(tx: Transaction, booking: Booking) {
     booking_id: booking.id,
     ride_id: ride.id,
     ride_status: ride.status,
-    route: `${getTown(booking.from_town_id).name} → ${getTown(booking.to_town_id).name}`,
+    route: formatRoute(booking.from_town_id, booking.to_town_id),
     board_at: booking.board_at,
     delay_minutes: booking.delay_minutes,
     meeting_point: booking.meeting_point,
