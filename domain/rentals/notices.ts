@@ -10,7 +10,7 @@ export const RENTAL_NOTICES = {
     },
     fr: {
       title: 'Nouvelle demande de location',
-      body: '{{name}} demande votre {{subject}}, {{dates}}. Répondez dans Demandes de location.',
+      body: '{{name}} demande votre {{subject}} ({{dates}}). Répondez dans Demandes de location.',
     },
     sw: {
       title: 'Ombi jipya la kukodi',
@@ -26,7 +26,7 @@ export const RENTAL_NOTICES = {
     },
     fr: {
       title: 'Location acceptée',
-      body: '{{name}} a accepté : {{subject}}, {{dates}}. Vous avez payé {{amount}}.',
+      body: '{{name}} a accepté : {{subject}} ({{dates}}). Vous avez payé {{amount}}.',
     },
     sw: {
       title: 'Ombi limekubaliwa',
@@ -41,8 +41,8 @@ export const RENTAL_NOTICES = {
       body: '{{name}} wants to approve the {{subject}}, but your wallet needs to hold {{amount}}. Top up, then tell them.',
     },
     fr: {
-      title: 'Rechargez pour avoir la voiture',
-      body: '{{name}} veut accepter ({{subject}}), mais il faut {{amount}} dans votre portefeuille. Rechargez, puis prévenez cette personne.',
+      title: 'Faites un dépôt pour avoir la voiture',
+      body: '{{name}} veut accepter ({{subject}}), mais il faut {{amount}} dans votre portefeuille. Faites un dépôt, puis prévenez cette personne.',
     },
     sw: {
       title: 'Ongeza pesa upate gari',
@@ -58,7 +58,7 @@ export const RENTAL_NOTICES = {
     },
     fr: {
       title: 'Demande refusée',
-      body: '{{subject}} : pas disponible pour vous, {{dates}}. Vous n’avez rien payé.',
+      body: '{{subject}} : pas disponible pour vous ({{dates}}). Vous n’avez rien payé.',
     },
     sw: {
       title: 'Ombi limekataliwa',

@@ -57,8 +57,8 @@ export const PASSENGER_NOTICES = {
       body: '{{name}} wants to accept your request for {{route}}, but your wallet is {{amount}} short. Top up, then tell the driver.',
     },
     fr: {
-      title: 'Rechargez pour garder votre place',
-      body: '{{name}} veut accepter votre demande pour {{route}}, mais il vous manque {{amount}}. Rechargez, puis écrivez-lui.',
+      title: 'Faites un dépôt pour garder votre place',
+      body: '{{name}} veut accepter votre demande pour {{route}}, mais il vous manque {{amount}}. Faites un dépôt, puis écrivez-lui.',
     },
     sw: {
       title: 'Ongeza pesa ubaki na kiti chako',

@@ -105,7 +105,7 @@ export const auth: Translation<typeof english> = {
       RentalRequests: 'Ouvrir les locations',
       WalletHistory: 'Ouvrir l’historique',
       Withdraw: 'Retirer',
-      TopUp: 'Approvisionner',
+      TopUp: 'Déposer',
       Help: 'Contacter l’assistance',
     },
     done: 'Votre compte a été supprimé.',

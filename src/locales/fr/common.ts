@@ -43,8 +43,8 @@ export const common: Translation<typeof english> = {
   stars_other: '{{count}} étoiles',
   unread_one: '{{count}} non lu',
   unread_other: '{{count}} non lus',
-  increase: 'Augmenter : {{label}}',
-  decrease: 'Diminuer : {{label}}',
+  increase: 'Augmenter : {{label}}',
+  decrease: 'Diminuer : {{label}}',
   deletedAccount: 'Compte supprimé',
   phoneVerified: 'Téléphone vérifié',
   rating: {
@@ -66,7 +66,7 @@ export const common: Translation<typeof english> = {
   loadFailed: 'Chargement impossible',
   refreshFailed: 'Ces informations ne sont peut-être plus à jour',
   discard: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi ici n’est pas enregistré.',
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',

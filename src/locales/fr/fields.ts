@@ -13,7 +13,7 @@ export const fields: Translation<typeof english> = {
   },
   picker: {
     choose: 'Choisir',
-    clear: 'Effacer : {{label}}',
+    clear: 'Effacer : {{label}}',
   },
   validation: {
     required: 'Remplissez ce champ pour continuer.',

@@ -24,7 +24,7 @@ export const photos: Translation<typeof english> = {
   loadFailed: 'Cette photo n’a pas pu être chargée',
   pickError: {
     unreadable: 'Ce fichier n’est pas une photo lisible. Choisissez-en un autre.',
-    tooMany: 'Il n’y avait pas de place pour toutes : les premières ont été ajoutées.',
+    tooMany: 'Il n’y avait pas de place pour toutes : les premières ont été ajoutées.',
     cameraDenied:
       'Autorisez Ayari à utiliser l’appareil photo dans les réglages, ou choisissez dans votre galerie.',
     cameraFailed:

@@ -7,7 +7,7 @@ export const rentals: Translation<typeof english> = {
     owner: 'Propriétaire',
     borrower: 'Emprunteur',
   },
-  tripsCompleted: 'Trajets terminés',
+  tripsCompleted: 'Trajets effectués',
   tripsCancelled: 'Trajets annulés',
   returnDenied:
     'Le propriétaire dit ne pas avoir la voiture. La location reste ouverte jusqu’à sa confirmation.',
@@ -17,7 +17,7 @@ export const rentals: Translation<typeof english> = {
   held: 'Gardé par Ayari jusqu’au retour',
   refunded: 'Remboursé',
   shareText:
-    'Ma location Ayari : {{car}}, à {{town}}, {{dates}}. Propriétaire : {{owner}}. Emprunteur : {{borrower}}.',
+    'Ma location Ayari : {{car}}, {{dates}}, à {{town}}. Propriétaire : {{owner}}. Emprunteur : {{borrower}}.',
   list: {
     title: 'Demandes de location',
     lending: 'Je prête',
@@ -43,8 +43,8 @@ export const rentals: Translation<typeof english> = {
         '{{name}} peut répondre jusqu’au {{deadline}}. Gardez {{amount}} dans votre portefeuille.',
     },
     awaiting_funds: {
-      title: 'Recharge nécessaire',
-      owner: 'Nous avons demandé à {{name}} de recharger. Réessayez avant le {{deadline}}.',
+      title: 'Dépôt nécessaire',
+      owner: 'Nous avons demandé à {{name}} de faire un dépôt. Réessayez avant le {{deadline}}.',
       borrower:
         'Dès que vous avez {{amount}}, demandez à {{name}} d’accepter avant le {{deadline}}.',
     },
@@ -53,7 +53,7 @@ export const rentals: Translation<typeof english> = {
       owner:
         '{{name}} a payé. Le {{start}}, gardez les clés tant que sa confirmation de remise n’apparaît pas ici.',
       borrower:
-        'Convenez avec {{name}} d’un lieu pour le {{start}}. Vous confirmerez la remise ici.',
+        'Convenez d’un lieu pour le {{start}} avec {{name}}. Vous confirmerez la remise ici.',
     },
     handover_due: {
       title: 'Prête pour la remise',
@@ -65,15 +65,15 @@ export const rentals: Translation<typeof english> = {
     active: {
       title: 'Remise confirmée',
       owner:
-        '{{name}} a confirmé la remise : vous pouvez donner les clés. Retour prévu le {{end}}.',
-      borrower: 'Rendez la voiture à {{name}} au plus tard le {{end}}.',
+        '{{name}} a confirmé la remise : vous pouvez donner les clés. Retour prévu le {{end}} au plus tard.',
+      borrower: 'Rendez la voiture à {{name}} le {{end}} au plus tard.',
     },
     overdue: {
       title: 'En retard',
       owner:
-        'La voiture était attendue le {{end}}. Contactez {{name}}. À 48 heures de retard, elle est signalée à Ayari.',
+        'La voiture était attendue le {{end}} : contactez {{name}}. À 48 heures de retard, elle est signalée à Ayari.',
       borrower:
-        'La voiture était attendue le {{end}}. Rendez-la à {{name}}. À 48 heures de retard, elle est signalée à Ayari.',
+        'La voiture était attendue le {{end}} : rendez-la à {{name}}. À 48 heures de retard, elle est signalée à Ayari.',
     },
     return_claimed: {
       title: 'Retour à confirmer',
@@ -88,8 +88,8 @@ export const rentals: Translation<typeof english> = {
     },
     released: {
       title: 'Close par Ayari',
-      owner: 'La voiture était en retard : Ayari vous a versé {{amount}}.',
-      borrower: 'La voiture était en retard : Ayari a versé {{amount}} à {{name}}.',
+      owner: 'La voiture était en retard : Ayari vous a versé {{amount}}.',
+      borrower: 'La voiture était en retard : Ayari a versé {{amount}} à {{name}}.',
     },
     declined: {
       title: 'Refusée',
@@ -120,44 +120,44 @@ export const rentals: Translation<typeof english> = {
   },
   actions: {
     approve: 'Accepter',
-    topUp: 'Recharger {{amount}}',
+    topUp: 'Déposer {{amount}}',
     rate: 'Noter {{name}}',
-    approveTitle: 'Prêter à {{name}} ?',
+    approveTitle: 'Prêter à {{name}} ?',
     approveMessage:
       '{{amount}} sont payés maintenant, et vous les recevez au retour de la voiture. Ayari ne fournit aucune assurance.',
-    declineTitle: 'Refuser cette demande ?',
+    declineTitle: 'Refuser cette demande ?',
   },
   commands: {
     cancelRental: {
       label: 'Annuler la location',
-      title: 'Annuler cette location ?',
+      title: 'Annuler cette location ?',
       message:
         'Tout paiement est remboursé en totalité. Annuler une location acceptée compte sur votre profil.',
       confirm: 'Oui, annuler',
     },
     confirmHandover: {
       label: 'Confirmer la remise',
-      title: 'Êtes-vous devant la voiture ?',
+      title: 'Êtes-vous devant la voiture ?',
       message:
         'Confirmez seulement si la voiture et ses clés sont devant vous. Ensuite, plus d’annulation ni de remboursement.',
       confirm: 'Oui, je la prends',
     },
     claimReturn: {
       label: 'Je l’ai rendue',
-      title: '{{name}} a la voiture ?',
+      title: '{{name}} a la voiture ?',
       message:
         'Nous lui demanderons de confirmer. Sans réponse sous 48 heures, la location sera close.',
       confirm: 'Oui, elle est rendue',
     },
     returnRental: {
       label: 'Confirmer le retour',
-      title: 'Votre voiture est-elle rendue ?',
+      title: 'Votre voiture est-elle rendue ?',
       message: 'La location se termine et vous recevez {{amount}}.',
       confirm: 'Oui, je l’ai récupérée',
     },
     denyReturn: {
       label: 'Je n’ai pas la voiture',
-      title: 'La voiture n’est pas rendue ?',
+      title: 'La voiture n’est pas rendue ?',
       message:
         'La location reste ouverte et nous prévenons {{name}}. À 48 heures de retard, elle est signalée à Ayari.',
       confirm: 'Elle n’est pas rendue',

@@ -50,7 +50,7 @@ export const rides: Translation<typeof english> = {
     nextDay: 'Jour suivant',
     count_one: '{{count}} trajet',
     count_other: '{{count}} trajets',
-    partialCount: 'Trajets : {{count}} ou plus',
+    partialCount: 'Trajets : {{count}} ou plus',
     emptyTitle: 'Pas encore de trajet sur cet itinéraire',
     emptyMessage: 'Nous pouvons vous prévenir dès qu’une place est proposée ce jour-là.',
     pastMessage: 'Ce jour est passé. Choisissez-en un autre.',
@@ -88,7 +88,7 @@ export const rides: Translation<typeof english> = {
       cancelled: 'Ce trajet a été annulé',
     },
     segmentFull: 'Toutes les places sont prises entre ces deux arrêts.',
-    blocked: 'Vous avez bloqué cette personne : vous ne pouvez pas réserver ce trajet.',
+    blocked: 'Vous avez bloqué cette personne : vous ne pouvez pas réserver ce trajet.',
   },
   alerts: {
     title: 'Alertes de trajet',
@@ -101,6 +101,6 @@ export const rides: Translation<typeof english> = {
     hint: 'Une alerte s’arrête d’elle-même une fois son jour passé.',
     emptyTitle: 'Aucune alerte',
     emptyMessage:
-      'Quand une recherche ne donne rien, créez une alerte : nous vous préviendrons dès qu’un trajet apparaît.',
+      'Quand une recherche ne donne rien, créez une alerte : nous vous préviendrons dès qu’un trajet apparaît.',
   },
 };

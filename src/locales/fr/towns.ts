@@ -22,5 +22,5 @@ export const towns: Translation<typeof english> = {
       'Position introuvable. Vérifiez que la localisation est activée ou cherchez par nom.',
     out_of_range: 'Aucune ville Ayari près de vous. Cherchez par nom.',
   },
-  routeMap: 'Carte du trajet : {{towns}}',
+  routeMap: 'Carte du trajet : {{towns}}',
 };

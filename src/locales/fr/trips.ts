@@ -24,7 +24,7 @@ export const trips: Translation<typeof english> = {
   seatsTaken_other: 'Places prises : {{taken}} sur {{count}}',
   seatsTakenShort: 'Prises : {{taken}}/{{total}}',
   repeats: 'Régulier',
-  needsFunds: 'Solde à recharger',
+  needsFunds: 'Dépôt nécessaire',
   needsRating: 'Pas encore noté',
   itinerary: 'Itinéraire',
   tripText:
@@ -40,7 +40,7 @@ export const trips: Translation<typeof english> = {
     title: 'Demandes à traiter',
     deadline: 'Expire : {{time}}',
     awaitsFunds:
-      'Nous avons demandé à ce passager de recharger. Réessayez d’accepter un peu plus tard.',
+      'Nous avons demandé à ce passager de faire un dépôt. Réessayez d’accepter un peu plus tard.',
     declineTitle: 'Refuser cette demande ?',
     declineMessage: 'Nous préviendrons {{name}} et les places seront libérées.',
     declineConfirm: 'Refuser la demande',

@@ -24,7 +24,7 @@ export const accountRefusals: RefusalTexts<AccountRefusalCode> = {
   },
   code_incorrect: {
     en: 'That code isn’t right. Tries left: {{remaining}}.',
-    fr: 'Ce code est incorrect. Essais restants : {{remaining}}.',
+    fr: 'Ce code est incorrect. Essais restants : {{remaining}}.',
     sw: 'Msimbo huo si sahihi. Majaribio yaliyobaki: {{remaining}}.',
   },
   code_expired: {
@@ -84,7 +84,7 @@ export const accountRefusals: RefusalTexts<AccountRefusalCode> = {
   },
   gender_needs_moderator: {
     en: 'After your first ride or booking, only support can change this to Female. Contact us through Help.',
-    fr: 'Après un premier trajet ou une première réservation, seule l’assistance peut choisir « Femme ». Contactez-nous depuis l’Aide.',
+    fr: 'Après un premier trajet ou une première réservation, seule l’assistance peut choisir « Femme ». Contactez-nous depuis l’Aide.',
     sw: 'Baada ya safari au nafasi yako ya kwanza, ni timu ya msaada pekee inayoweza kuweka Mwanamke. Wasiliana nasi kupitia Msaada.',
   },
 };

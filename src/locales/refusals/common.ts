@@ -9,7 +9,7 @@ export const commonRefusals: RefusalTexts<CommonRefusalCode | DeviceFailureCode>
   },
   outcome_unknown: {
     en: 'We don’t know yet whether that went through. It is safe to retry: it will not happen twice.',
-    fr: 'Nous ne savons pas encore si l’opération a abouti. Réessayez sans risque : elle ne sera pas faite deux fois.',
+    fr: 'Nous ne savons pas encore si l’opération a abouti. Réessayez sans risque : elle ne sera pas faite deux fois.',
     sw: 'Bado hatujui kama imefanikiwa. Ni salama kujaribu tena: haitafanyika mara mbili.',
   },
   storage_full: {
@@ -54,7 +54,7 @@ export const commonRefusals: RefusalTexts<CommonRefusalCode | DeviceFailureCode>
   },
   invalid_state: {
     en: 'This has just changed, so that is no longer possible.',
-    fr: 'La situation vient de changer : ce n’est plus possible.',
+    fr: 'La situation vient de changer : ce n’est plus possible.',
     sw: 'Hali imebadilika, kwa hiyo haiwezekani tena.',
   },
   unavailable: {

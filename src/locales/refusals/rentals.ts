@@ -24,7 +24,7 @@ export const rentalRefusals: RefusalTexts<RentalRefusalCode | 'insufficient_fund
   },
   outside_availability: {
     en: 'This car is available only from {{start_date}} to {{end_date}}.',
-    fr: 'Cette voiture n’est disponible que du {{start_date}} au {{end_date}}.',
+    fr: 'Cette voiture est disponible du {{start_date}} au {{end_date}} seulement.',
     sw: 'Gari hili linapatikana tu kuanzia {{start_date}} hadi {{end_date}}.',
   },
   availability_too_long: {
@@ -49,7 +49,7 @@ export const rentalRefusals: RefusalTexts<RentalRefusalCode | 'insufficient_fund
   },
   car_needs_trips: {
     en: 'This owner lends only to people with completed trips on Ayari: at least {{min}}.',
-    fr: 'Ce propriétaire demande des trajets terminés sur Ayari : au moins {{min}}.',
+    fr: 'Ce propriétaire demande des trajets terminés sur Ayari : au moins {{min}}.',
     sw: 'Mmiliki huyu anataka safari zilizokamilika kwenye Ayari: angalau {{min}}.',
   },
   car_request_limit: {
@@ -74,17 +74,17 @@ export const rentalRefusals: RefusalTexts<RentalRefusalCode | 'insufficient_fund
   },
   insufficient_funds_borrower: {
     en: 'The borrower’s wallet is short. We have asked them to top up, and the request stays open.',
-    fr: 'Le solde de l’emprunteur est insuffisant. Nous lui avons demandé de recharger ; la demande reste ouverte.',
+    fr: 'Le solde de l’emprunteur est insuffisant. Nous lui avons demandé de faire un dépôt ; la demande reste ouverte.',
     sw: 'Pochi ya mkodishwaji haitoshi. Tumemwomba aongeze pesa, na ombi bado liko wazi.',
   },
   handover_too_early: {
     en: 'You can confirm the handover from {{start_date}}.',
-    fr: 'Vous pourrez confirmer la remise à partir du {{start_date}}.',
+    fr: 'Attendez le {{start_date}} pour confirmer la remise.',
     sw: 'Unaweza kuthibitisha makabidhiano kuanzia {{start_date}}.',
   },
   handover_unconfirmed: {
     en: 'The borrower has not confirmed receiving the car, so it cannot be marked returned.',
-    fr: 'L’emprunteur n’a pas confirmé la remise : la voiture ne peut pas être marquée comme rendue.',
+    fr: 'L’emprunteur n’a pas confirmé la remise : la voiture ne peut pas être marquée comme rendue.',
     sw: 'Mkodishwaji hajathibitisha kupokea gari, kwa hiyo haliwezi kuwekwa kama limerudishwa.',
   },
   already_recorded: {

@@ -74,12 +74,12 @@ export const rideRefusals: RefusalTexts<RideRefusalCode | 'insufficient_funds_pa
   },
   ride_has_bookings: {
     en: 'This ride has bookings, so only its seats, price, meeting points and notes can change.',
-    fr: 'Ce trajet a des réservations : seuls les places, le prix, les lieux de rendez-vous et les notes peuvent changer.',
+    fr: 'Ce trajet a des réservations : seuls les places, le prix, les lieux de rendez-vous et les notes peuvent changer.',
     sw: 'Safari hii ina abiria, kwa hiyo unaweza kubadilisha viti, bei, mahali pa kukutana na maelezo tu.',
   },
   seats_below_taken: {
     en: 'Passengers already hold {{min}} seats, so offer at least that many.',
-    fr: 'Des passagers occupent déjà {{min}} places : proposez-en au moins autant.',
+    fr: 'Des passagers occupent déjà {{min}} places : proposez-en au moins autant.',
     sw: 'Abiria tayari wana viti {{min}}, kwa hiyo toa angalau idadi hiyo.',
   },
   ride_not_departed: {
@@ -89,17 +89,17 @@ export const rideRefusals: RefusalTexts<RideRefusalCode | 'insufficient_funds_pa
   },
   ride_departed: {
     en: 'This ride has left, so you can’t cancel. If the driver did not come, report a problem.',
-    fr: 'Ce trajet est parti : vous ne pouvez plus annuler. Si personne n’est venu, signalez un problème.',
+    fr: 'Ce trajet est parti : vous ne pouvez plus annuler. Si personne n’est venu, signalez un problème.',
     sw: 'Safari hii imeondoka, kwa hiyo huwezi kughairi. Kama dereva hakufika, ripoti tatizo.',
   },
   insufficient_funds_passenger: {
     en: 'The passenger needs to top up first, and we have told them. The request stays open.',
-    fr: 'Cette personne doit d’abord recharger son portefeuille, et nous l’avons prévenue. La demande reste ouverte.',
+    fr: 'Cette personne doit d’abord faire un dépôt, et nous l’avons prévenue. La demande reste ouverte.',
     sw: 'Abiria anahitaji kuongeza pesa kwanza, na tumemjulisha. Ombi bado liko wazi.',
   },
   boarding_code_wrong: {
     en: 'That is not this passenger’s code. Tries left: {{remaining}}.',
-    fr: 'Ce n’est pas le code de cette personne. Essais restants : {{remaining}}.',
+    fr: 'Ce n’est pas le code de cette personne. Essais restants : {{remaining}}.',
     sw: 'Huo si msimbo wa abiria huyu. Majaribio yaliyobaki: {{remaining}}.',
   },
   boarding_code_locked: {

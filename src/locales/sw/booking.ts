@@ -53,7 +53,7 @@ export const booking: Translation<typeof english> = {
   },
   funds: {
     short: 'Dereva hawezi kukubali hadi uongeze {{amount}} kwenye pochi yako.',
-    topUp: 'Ongeza {{amount}}',
+    topUp: 'Weka {{amount}}',
     ready: 'Pochi yako sasa inatosha nauli. Mwandikie dereva akubali tena.',
   },
   payment: {

@@ -92,7 +92,7 @@ export const cars: Translation<typeof english> = {
     takenHint: 'Siku zilizokatwa zimechukuliwa.',
   },
   search: {
-    title: 'Kodi gari',
+    title: 'Azima gari',
     dates: 'Tarehe',
     anyDates: 'Tarehe zozote',
     filters: 'Vichujio',

@@ -8,7 +8,7 @@ export const home: Translation<typeof english> = {
   trip: {
     driving: 'Utaendesha',
     riding: 'Safari yako ijayo',
-    requested: 'Inasubiri dereva',
+    requested: 'Tunamsubiri dereva',
     current: 'Safari yako ya sasa',
     latest: 'Safari yako ya mwisho',
     awaitingCompletion: 'Umefika? Ikamilishe',

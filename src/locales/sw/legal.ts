@@ -57,7 +57,7 @@ export const legal: Translation<typeof english> = {
         body: 'Nauli yote, ukighairi zaidi ya saa {{cancellationHours}} kabla ya kuondoka. Baada ya hapo, nusu. Dereva akighairi, unarudishiwa yote.',
       },
       dispute: {
-        title: 'Dereva hakuja',
+        title: 'Dereva hakufika',
         body: 'Fungua safari yako na uchague “Ripoti tatizo” ndani ya saa {{clearingHours}} baada ya safari. Nauli inazuiliwa. Unarudishiwa yote dereva akikubali; la sivyo msimamizi anaamua.',
       },
       earnings: {

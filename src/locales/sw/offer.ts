@@ -48,7 +48,7 @@ export const offer: Translation<typeof english> = {
     hint: 'Safari hii inavuka mpaka. Kiasi hakibadilishwi, kwa hiyo kagua bei ukibadili sarafu.',
   },
   instant: {
-    label: 'Nafasi ya papo hapo',
+    label: 'Nafasi papo hapo',
     description: 'Abiria hulipa na kuthibitishwa bila kukusubiri.',
   },
   legs: {

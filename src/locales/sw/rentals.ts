@@ -14,7 +14,7 @@ export const rentals: Translation<typeof english> = {
   firstDay: 'Siku ya kwanza',
   lastDay: 'Siku ya mwisho',
   held: 'Ayari inashikilia hadi gari lirudi',
-  refunded: 'Zimerudishwa',
+  refunded: 'Zimerejeshwa',
   shareText:
     'Ukodishaji wangu wa Ayari: {{car}}, {{town}}, {{dates}}. Mmiliki: {{owner}}. Mkodishwaji: {{borrower}}.',
   list: {
@@ -30,7 +30,7 @@ export const rentals: Translation<typeof english> = {
       },
       borrower: {
         title: 'Bado hujaomba gari',
-        message: 'Kodi gari la jirani, bila kadi wala makaratasi.',
+        message: 'Azima gari la jirani, bila kadi wala makaratasi.',
       },
     },
   },
@@ -113,7 +113,7 @@ export const rentals: Translation<typeof english> = {
   },
   actions: {
     approve: 'Kubali',
-    topUp: 'Ongeza {{amount}}',
+    topUp: 'Weka {{amount}}',
     rate: 'Mpe {{name}} alama',
     approveTitle: 'Umkodishe {{name}}?',
     approveMessage: 'Analipa {{amount}} sasa, na utazipokea gari likirudi. Ayari haitoi bima.',

@@ -24,7 +24,7 @@ export const trips: Translation<typeof english> = {
   seatsTaken_other: 'Viti {{taken}} kati ya {{count}} vimechukuliwa',
   seatsTakenShort: 'Abiria {{taken}}/{{total}}',
   repeats: 'Inajirudia',
-  needsFunds: 'Ongeza salio',
+  needsFunds: 'Weka pesa',
   needsRating: 'Bado hujatathmini',
   itinerary: 'Ratiba',
   tripText:
