@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { MAX_BADGE_COUNT } from '../constants/badges';
-import { colors, fontFamilies, sizes, typography } from '../constants/theme';
+import { colors, fontFamilies, sizes, spacing, typography } from '../constants/theme';
 import { useUnreadChatCount } from '../hooks/useUnreadChatCount';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -65,5 +65,11 @@ export function TabNavigator() {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.tabBar, borderTopColor: colors.divider },
   label: { ...typography.micro, fontFamily: fontFamilies.bold },
-  badge: { backgroundColor: colors.accent, color: colors.onAccent, fontFamily: fontFamilies.bold },
+  badge: {
+    end: -spacing.sm,
+    fontSize: typography.micro.fontSize,
+    backgroundColor: colors.accent,
+    color: colors.onAccent,
+    fontFamily: fontFamilies.bold,
+  },
 });
