@@ -9,6 +9,8 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 /** A stream that is replaced within this time does not show the offline banner. */
 const OUTAGE_DEBOUNCE_MS = 2 * SECOND_MS;
+/** Firestore is silent until Auth has started, which takes up to a minute on a dead connection. */
+const FIRST_ANSWER_TIMEOUT_MS = 10 * SECOND_MS;
 
 export function useConnectionMonitor(): void {
   const dispatch = useAppDispatch();
@@ -26,11 +28,12 @@ export function useConnectionMonitor(): void {
 
   useEffect(() => {
     if (uid === null) return;
-    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const reportOutage = () => dispatch(setBackendReachable(false));
+    let timeout = setTimeout(reportOutage, FIRST_ANSWER_TIMEOUT_MS);
     const reportReachability = (isReachable: boolean) => {
       clearTimeout(timeout);
       if (isReachable) dispatch(setBackendReachable(true));
-      else timeout = setTimeout(() => dispatch(setBackendReachable(false)), OUTAGE_DEBOUNCE_MS);
+      else timeout = setTimeout(reportOutage, OUTAGE_DEBOUNCE_MS);
     };
     const stopWatching = watchBackend(uid, reportReachability);
     return () => {

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { restartBackendConnection } from '../../src/services/connection';
 import { failNextWrite, returnToForeground } from './support/device';
 import { getCurrentRoute, renderApp, renderScreen, setOnline } from './support/renderApp';
+import { connectionMock } from './support/serviceMocks';
 
 test('a signed-in user starts on Home', async () => {
   await renderApp();
@@ -29,6 +30,15 @@ test('losing the network shows the offline banner', async () => {
   expect(screen.queryByText('You’re offline')).toBeNull();
 
   await setOnline(false);
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('a start on a connection that carries no data shows the offline banner', async () => {
+  jest.spyOn(connectionMock, 'watchBackend').mockReturnValueOnce(jest.fn());
+  await renderApp();
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 });
