@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CallFailure } from './support/backend';
 import {
@@ -9,6 +10,7 @@ import {
   sendText,
 } from './support/chatRoom';
 import { firestoreMock } from './support/firestoreMock';
+import { getNavigation } from './support/navigationProbe';
 import { setOnline } from './support/renderApp';
 
 jest.mock('../../src/services/photos', () => ({
@@ -132,4 +134,13 @@ test('a draft survives a restart', async () => {
   screen.unmount();
   await renderRoom();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thou');
+});
+
+test('a draft that is sent from a second screen of the room leaves the first', async () => {
+  await renderRoom();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'On my way');
+  act(() => getNavigation().dispatch(StackActions.push('ChatRoom', { conversationId: 'room' })));
+  await pressButton('Send');
+  await pressButton('Back');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });

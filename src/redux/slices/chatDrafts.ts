@@ -20,14 +20,17 @@ export function selectChatDraft(state: RootState, conversationId: string): strin
   return drafts.find((draft) => draft.conversationId === conversationId)?.text ?? '';
 }
 
-export function saveChatDraft(conversationId: string, text: string) {
+/** The part of `typedText` that is saved. */
+export function toDraftText(typedText: string): string {
+  return typedText.trim() === '' ? '' : typedText.slice(0, MAX_DRAFT_LENGTH);
+}
+
+export function saveChatDraft(conversationId: string, typedText: string) {
+  const text = toDraftText(typedText);
   return updateStoredValue(chatDrafts, (drafts) => {
     const others = drafts.filter((draft) => draft.conversationId !== conversationId);
-    if (text.trim() === '') return others;
-    return [{ conversationId, text: text.slice(0, MAX_DRAFT_LENGTH) }, ...others].slice(
-      0,
-      MAX_DRAFT_COUNT,
-    );
+    if (text === '') return others;
+    return [{ conversationId, text }, ...others].slice(0, MAX_DRAFT_COUNT);
   });
 }
 
