@@ -27,9 +27,11 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
     event.preventDefault();
     if (!event.repeat) props.onPress?.(event);
   }
-  // In a browser, Pressable handles the space bar only for the role `button`.
-  const keyboardProps: object =
-    Platform.OS === 'web' && role !== 'button' ? { onKeyDown: handleKeyDown } : {};
+  // In a browser, Pressable shows a press 50 ms late, and handles the space bar only for a `button`.
+  const browserProps: object =
+    Platform.OS === 'web'
+      ? { delayPressIn: 0, onKeyDown: role === 'button' ? undefined : handleKeyDown }
+      : {};
 
   return (
     <Pressable
@@ -41,7 +43,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
         pressed && styles.pressed,
         pressed && !isMotionReduced && styles.scaled,
       ]}
-      {...keyboardProps}
+      {...browserProps}
       {...props}
     />
   );

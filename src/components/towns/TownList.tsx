@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { IconName } from '../common/Icon';
 import { MenuGroup } from '../common/MenuGroup';
-import { MenuRow } from '../common/MenuRow';
+import { TownRow } from './TownRow';
 
 interface TownListProps {
   title?: string;
@@ -27,14 +27,14 @@ export function TownList({ title, icon, towns, onSelect }: TownListProps) {
   return (
     <MenuGroup title={title}>
       {towns.map((town, index) => (
-        <MenuRow
+        <TownRow
           // Rows hold no state, and a keystroke updates them faster than it remounts them.
           key={index}
           icon={icon}
-          label={town.name}
-          description={describeLocation(town)}
-          right={false}
-          onPress={() => onSelect(town.id)}
+          townId={town.id}
+          name={town.name}
+          location={describeLocation(town)}
+          onSelect={onSelect}
         />
       ))}
     </MenuGroup>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { CurrentUserContext } from '../../hooks/useCurrentUser';
+import { useRecentTowns } from '../../hooks/useRecentTowns';
 import { FullScreenModal } from '../common/FullScreenModal';
 import type { ModalProps } from '../common/ModalFrame';
 import { SearchField } from '../common/SearchField';
@@ -18,11 +19,13 @@ interface TownSearchProps {
 /** A selection calls `onSelect` and then `onClose`. */
 export function TownPicker({ homeCountry, onSelect, ...modalProps }: TownSearchProps & ModalProps) {
   const user = use(CurrentUserContext);
+  const { addRecentTown } = useRecentTowns();
   return (
     <FullScreenModal scroll={false} {...modalProps}>
       <TownSearch
         homeCountry={homeCountry ?? user?.country}
         onSelect={(townId) => {
+          addRecentTown(townId);
           onSelect(townId);
           modalProps.onClose();
         }}

@@ -21,18 +21,13 @@ export const TownResults = memo(function TownResults({
   onSelect,
 }: TownResultsProps) {
   const { t } = useTranslation('towns');
-  const { recentTowns, addRecentTown } = useRecentTowns();
+  const { recentTowns } = useRecentTowns();
   const { nearest, requestNearestTown } = useNearestTown();
-
-  function selectTown(townId: string): void {
-    addRecentTown(townId);
-    onSelect(townId);
-  }
 
   if (query.trim() !== '') {
     const matches = searchTowns(query, homeCountry);
     return matches.length > 0 ? (
-      <TownList key="towns" icon="map-marker-outline" towns={matches} onSelect={selectTown} />
+      <TownList key="towns" icon="map-marker-outline" towns={matches} onSelect={onSelect} />
     ) : (
       <EmptyState
         icon="map-search-outline"
@@ -47,15 +42,15 @@ export const TownResults = memo(function TownResults({
   );
   return (
     <>
-      <NearestTown nearest={nearest} onRequest={requestNearestTown} onSelect={selectTown} />
-      <TownList title={t('recent')} icon="history" towns={recentTowns} onSelect={selectTown} />
+      <NearestTown nearest={nearest} onRequest={requestNearestTown} onSelect={onSelect} />
+      <TownList title={t('recent')} icon="history" towns={recentTowns} onSelect={onSelect} />
       {/* The shared key lets the first matches reuse these rows. */}
       <TownList
         key="towns"
         title={t('largest')}
         icon="city-variant-outline"
         towns={largestCities}
-        onSelect={selectTown}
+        onSelect={onSelect}
       />
     </>
   );

@@ -1,7 +1,10 @@
-import { LIMITS } from '@ayari/domain/limits';
 import type { SearchCriteria } from '@ayari/domain/search/criteria';
 import { listRideMatches, type RideMatch } from '@ayari/domain/search/matches';
-import { nearbyDayRidesResource, rideSearchResource } from '../../redux/api/rides';
+import {
+  nearbyDayRidesResource,
+  rideSearchResource,
+  SEARCH_PAGE_SIZE,
+} from '../../redux/api/rides';
 import type { LoadableList } from '../../types/loadable';
 import { useBlockedIds } from '../useBlockedIds';
 import { useCurrentUser } from '../useCurrentUser';
@@ -33,7 +36,7 @@ function useRideMatches(
   // An old copy without a match must not read as "no rides" while the server can still answer.
   const isUnconfirmedEmpty = matches?.length === 0 && rides.isStale && !isOffline;
   // An offline copy is the first page alone, and does not record `hasMore`.
-  const isFullSavedPage = rides.isStale && rides.data?.length === LIMITS.pageSize;
+  const isFullSavedPage = rides.isStale && rides.data?.length === SEARCH_PAGE_SIZE;
   return {
     ...rides,
     data: isUnconfirmedEmpty ? undefined : matches,

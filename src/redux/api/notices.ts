@@ -10,5 +10,6 @@ export const noticesResource = defineLiveList('notices', buildNoticesQuery, {
 });
 
 export const latestNoticeResource = defineLiveList('latestNotice', buildNoticesQuery, {
+  savedCount: 1,
   pageSize: 1,
 });

@@ -14,7 +14,8 @@ import { defineLiveDocument, defineLiveList } from './resources';
 
 /** Every seat sold separately on every leg, so that a passenger list is always one page. */
 const MAX_BOOKINGS_PER_RIDE = LIMITS.rideSeats * (LIMITS.intermediateStops + 1);
-const NEARBY_DAY_PAGE_SIZE = 10;
+/** More cards than a screen shows. Scrolling loads the rest. */
+export const SEARCH_PAGE_SIZE = 5;
 /** Small, because Home reads the first page at every start. My trips shares those listeners. */
 const UPCOMING_PAGE_SIZE = 5;
 const REQUEST_PAGE_SIZE = MAX_BADGE_COUNT + 1;
@@ -27,9 +28,10 @@ export const routePriceResource = defineLiveDocument('routePrices');
 
 export const rideSearchResource = defineLiveList('rideSearch', buildRideSearchQuery, {
   savedCount: 3,
+  pageSize: SEARCH_PAGE_SIZE,
 });
 export const nearbyDayRidesResource = defineLiveList('nearbyDayRides', buildRideSearchQuery, {
-  pageSize: NEARBY_DAY_PAGE_SIZE,
+  pageSize: SEARCH_PAGE_SIZE,
 });
 export const upcomingRidesResource = defineLiveList('upcomingRides', buildUpcomingRidesQuery, {
   savedCount: 1,
