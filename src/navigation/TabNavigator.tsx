@@ -38,6 +38,8 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarStyle: [styles.bar, { height: sizes.header + insets.bottom }],
+        // The bar's height is fixed, so scaled labels would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,

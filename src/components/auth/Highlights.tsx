@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
+import { RowIcon } from '../common/RowIcon';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -17,7 +17,7 @@ export function Highlights() {
     <Card variant="quiet">
       {HIGHLIGHTS.map(({ key, icon, tone }) => (
         <Row key={key}>
-          <IconTile icon={icon} tone={tone} />
+          <RowIcon icon={icon} tone={tone} />
           <Stack fill gap="none">
             <Text variant="bodyStrong">{t(`highlights.${key}.title`)}</Text>
             <Text variant="caption" tone="secondary">

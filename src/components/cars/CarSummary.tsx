@@ -3,6 +3,7 @@ import type { CarTerms } from '@ayari/domain/rentals/documents';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
+import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -18,17 +19,19 @@ interface CarSummaryProps {
 /** A thumbnail beside the car's name. */
 export function CarSummary({ car, photoUrl, subtitle, children }: CarSummaryProps) {
   return (
-    <Row>
+    <Row wrap>
       <Photo url={photoUrl} placeholderIcon="car-side" style={styles.photo} />
-      <Stack fill gap="xs" align="flex-start">
-        <Text variant="subtitle" numberOfLines={2}>
-          {getCarName(car)}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {subtitle}
-        </Text>
-        {children}
-      </Stack>
+      <Column>
+        <Stack gap="xs" align="flex-start">
+          <Text variant="subtitle" numberOfLines={2}>
+            {getCarName(car)}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+          {children}
+        </Stack>
+      </Column>
     </Row>
   );
 }

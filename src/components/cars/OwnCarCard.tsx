@@ -45,7 +45,7 @@ export function OwnCarCard({ car }: { car: Car }) {
       </Touchable>
       <Divider />
       <CarEarnings car={car} />
-      <Row gap="xs">
+      <Row gap="xs" align="flex-start">
         <Row fill wrap gap="sm">
           <Pill
             icon="pencil-outline"

@@ -4,6 +4,7 @@ import { buttonStyles } from './buttonStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
 
@@ -35,6 +36,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
+  const isLargeText = useIsLargeText();
   const tone = disabled ? 'muted' : LABEL_TONES[variant];
   return (
     <Touchable
@@ -51,7 +53,9 @@ export function Button({
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={textColors[tone]} />}
-      {!loading && icon && <Icon name={icon} tone={tone} size={compact ? 18 : 20} />}
+      {icon && !loading && !isLargeText && (
+        <Icon name={icon} tone={tone} size={compact ? 18 : 20} />
+      )}
       <Text variant={compact ? 'bodyStrong' : 'subtitle'} tone={tone} align="center">
         {label}
       </Text>

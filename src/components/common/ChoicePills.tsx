@@ -3,7 +3,7 @@ import type { IconName } from './Icon';
 import { Pill } from './Pill';
 import { Row } from './Row';
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;

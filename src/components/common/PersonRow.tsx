@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { Avatar } from './Avatar';
+import { Column } from './Column';
 import { Icon } from './Icon';
 import { RatingLabel } from './RatingLabel';
 import { Row } from './Row';
@@ -54,21 +55,23 @@ export function PersonRow({ person, subtitle, onPress, right, compact = false }:
   );
 
   return (
-    <Row gap="sm">
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.person}>
-          {content}
-          {!right && <Icon name="chevron-right" tone="muted" />}
-        </Touchable>
-      ) : (
-        <View style={styles.person}>{content}</View>
-      )}
+    <Row wrap gap="sm" justify="flex-end">
+      <Column minWidth={110}>
+        {onPress ? (
+          <Touchable onPress={() => onPress()} style={styles.person}>
+            {content}
+            {!right && <Icon name="chevron-right" tone="muted" />}
+          </Touchable>
+        ) : (
+          <View style={styles.person}>{content}</View>
+        )}
+      </Column>
       {right}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { columnGap: spacing.xs },
 });

@@ -5,7 +5,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-export interface RouteStop {
+interface RouteStop {
   title: string;
   time?: string;
   note?: string;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { tones, type Tone } from '../../constants/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
 import { Row } from './Row';
+import { RowIcon } from './RowIcon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -23,7 +23,7 @@ export function StatusCard({ icon, tone, title, message, children }: StatusCardP
   return (
     <Card variant="quiet" style={{ borderColor: tones[tone].border }}>
       <Row role="status" align={message ? 'flex-start' : 'center'}>
-        <IconTile icon={icon} tone={tone} size={44} />
+        <RowIcon icon={icon} tone={tone} size={44} />
         <Stack fill gap="xxs">
           <Text variant="section" tone={tone === 'neutral' ? 'primary' : tone}>
             {title}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { Column } from './Column';
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -27,23 +28,29 @@ export function Stepper({ value, min, max, onChange, error, ...labelProps }: Ste
 
   return (
     <FieldFrame hideLabel label={label} error={error}>
-      <Row gap="xs" style={styles.row}>
-        <RowLabel {...labelProps} />
-        <IconButton
-          icon="minus"
-          label={t('decrease', { label })}
-          disabled={value <= min}
-          onPress={() => changeValue(-1)}
-        />
-        <Text role="status" variant="section" align="center" style={styles.value}>
-          {value}
-        </Text>
-        <IconButton
-          icon="plus"
-          label={t('increase', { label })}
-          disabled={value >= max}
-          onPress={() => changeValue(1)}
-        />
+      <Row wrap gap="xs" justify="flex-end" style={styles.row}>
+        <Column minWidth={100}>
+          <Row>
+            <RowLabel {...labelProps} />
+          </Row>
+        </Column>
+        <Row gap="xs">
+          <IconButton
+            icon="minus"
+            label={t('decrease', { label })}
+            disabled={value <= min}
+            onPress={() => changeValue(-1)}
+          />
+          <Text role="status" variant="section" align="center" style={styles.value}>
+            {value}
+          </Text>
+          <IconButton
+            icon="plus"
+            label={t('increase', { label })}
+            disabled={value >= max}
+            onPress={() => changeValue(1)}
+          />
+        </Row>
       </Row>
     </FieldFrame>
   );

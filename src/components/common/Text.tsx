@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { textColors, typography, type TextTone, type TextVariant } from '../../constants/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;
   align?: 'left' | 'center' | 'right';

@@ -7,9 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';
 import { PersonRow } from '../common/PersonRow';
-import { Row } from '../common/Row';
-import { Stack } from '../common/Stack';
-import { Text } from '../common/Text';
+import { PricedHeading } from '../common/PricedHeading';
 
 /** Who travels, between which stops, and for how much. */
 export function PassengerHeading({ booking }: { booking: Booking }) {
@@ -42,22 +40,13 @@ export function PassengerHeading({ booking }: { booking: Booking }) {
         }
       />
       <Divider />
-      <Stack gap="xxs">
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="bodyStrong">{formatRoute(booking.from_town_id, booking.to_town_id)}</Text>
-          <Text variant="subtitle" tone="accent">
-            {formatAmount(booking.amount, booking.currency)}
-          </Text>
-        </Row>
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="caption" tone="secondary">
-            {formatStopDateTime(boardingStop)}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t('common:seats', { count: booking.seats })}
-          </Text>
-        </Row>
-      </Stack>
+      <PricedHeading
+        variant="subtitle"
+        title={formatRoute(booking.from_town_id, booking.to_town_id)}
+        subtitle={formatStopDateTime(boardingStop)}
+        price={formatAmount(booking.amount, booking.currency)}
+        priceNote={t('common:seats', { count: booking.seats })}
+      />
     </>
   );
 }

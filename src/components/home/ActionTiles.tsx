@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Card } from '../common/Card';
@@ -7,6 +6,7 @@ import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
+import { useIsLargeText } from '../common/useIsLargeText';
 
 const TILES = [
   { route: 'FindRide', icon: 'map-search-outline', tone: 'accent' },
@@ -15,13 +15,10 @@ const TILES = [
   { route: 'ListCar', icon: 'car-side', tone: 'danger' },
 ] as const;
 
-const MAX_FONT_SCALE_WITH_COLUMNS = 1.4;
-
 export function ActionTiles() {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_FONT_SCALE_WITH_COLUMNS ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <Row wrap align="stretch">
       {TILES.map(({ route, icon, tone }) => (

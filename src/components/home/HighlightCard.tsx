@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
+import { RowIcon } from '../common/RowIcon';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -19,7 +19,7 @@ export function HighlightCard({ icon, overline, title, detail, onPress }: Highli
   return (
     <Card variant="emphasis" padding="md" onPress={onPress} style={styles.card}>
       <Row>
-        <IconTile icon={icon} size={44} />
+        <RowIcon icon={icon} size={44} />
         <Stack fill gap="xxs">
           <Text variant="overline" tone="accent">
             {overline}

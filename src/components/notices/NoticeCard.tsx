@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
+import { RowIcon } from '../common/RowIcon';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 import { UnreadDot } from './UnreadDot';
@@ -35,7 +35,7 @@ export function NoticeCard({ notice, time, isNew, onPress }: NoticeCardProps) {
   return (
     <Card variant={isNew ? 'emphasis' : 'quiet'} padding="md" label={label} onPress={onPress}>
       <Row align="flex-start">
-        <IconTile
+        <RowIcon
           icon={TARGET_ICONS[notice.target.type]}
           tone={NOTICE_DEFINITIONS[notice.kind].tone}
         />

@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    // Proportional, so that the label also clears the edge of a round tile.
+    paddingHorizontal: '8%',
   },
   dimmed: { backgroundColor: colors.backdrop },
 });

@@ -23,6 +23,9 @@ import { Touchable } from '../common/Touchable';
 import { Photo } from '../photos/Photo';
 import { PhotoViewer } from '../photos/PhotoViewer';
 
+/** Two columns leave no room for larger headings. */
+const COLUMN_MAX_FONT_SCALE = 1.3;
+
 /** The record of `author`, or else the other party's. */
 function selectRecord(records: ConditionRecord[], stage: ConditionStage, author: RentalRole) {
   const stageRecords = records.filter((record) => record.stage === stage);
@@ -53,6 +56,10 @@ export function ConditionComparison({
     return t('condition.kilometres', {
       distance: String(distanceKm).replace(/\B(?=(\d{3})+$)/g, '\u00a0'),
     });
+  }
+
+  function describeRecord({ author, created_at }: ConditionRecord): string {
+    return [t(`condition.authors.${author}`), formatDateTime(created_at, timeZone)].join('\n');
   }
 
   function renderRow(label: string, renderCell: (record: ConditionRecord) => ReactNode) {
@@ -95,15 +102,12 @@ export function ConditionComparison({
       <Row gap="sm" align="flex-start">
         {columns.map(({ stage, record }) => (
           <Stack key={stage} fill gap="xxs">
-            <Text variant="bodyStrong">{t(`condition.stages.${stage}`)}</Text>
-            <Text variant="caption" tone="secondary">
-              {record ? t(`condition.authors.${record.author}`) : t('condition.missing')}
+            <Text variant="bodyStrong" maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
+              {t(`condition.stages.${stage}`)}
             </Text>
-            {record && (
-              <Text variant="caption" tone="secondary">
-                {formatDateTime(record.created_at, timeZone)}
-              </Text>
-            )}
+            <Text variant="caption" tone="secondary" maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
+              {record ? describeRecord(record) : t('condition.missing')}
+            </Text>
           </Stack>
         ))}
       </Row>

@@ -1,9 +1,7 @@
 import { MINUTE_MS } from '@ayari/domain/time/durations';
 import { useTranslation } from 'react-i18next';
 import { useTripFormatters, type TimedStop } from '../../hooks/riding/useTripFormatters';
-import { Row } from '../common/Row';
-import { Stack } from '../common/Stack';
-import { Text } from '../common/Text';
+import { PricedHeading } from '../common/PricedHeading';
 
 export interface TripHeadingProps {
   /** The times already include any delay. */
@@ -20,25 +18,12 @@ export function TripHeading({ fromStop, toStop, price, priceNote }: TripHeadingP
   const { formatDuration, formatStopDateTime } = useTripFormatters();
   const travelMinutes = Math.round((toStop.stop_at - fromStop.stop_at) / MINUTE_MS);
   return (
-    <Stack gap="none">
-      <Row wrap gap="xs" justify="space-between">
-        <Text variant="section">{formatStopDateTime(fromStop)}</Text>
-        {price ? (
-          <Text variant="section" tone="accent">
-            {price}
-          </Text>
-        ) : null}
-      </Row>
-      <Row wrap gap="xs" justify="space-between">
-        <Text variant="caption" tone="secondary">
-          {t('travelTime', { duration: formatDuration(travelMinutes) })}
-        </Text>
-        {priceNote ? (
-          <Text variant="caption" tone="secondary">
-            {priceNote}
-          </Text>
-        ) : null}
-      </Row>
-    </Stack>
+    <PricedHeading
+      variant="section"
+      title={formatStopDateTime(fromStop)}
+      subtitle={t('travelTime', { duration: formatDuration(travelMinutes) })}
+      price={price}
+      priceNote={priceNote}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import type { Pixel, Size } from './routeProjection';
 
-export type Box = Pixel & Size;
+type Box = Pixel & Size;
 
-export interface LabelRequest {
+interface LabelRequest {
   text: string;
   anchor: Pixel;
   /** Primary labels are positioned first. */

@@ -7,9 +7,10 @@ import type { Tone } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRowText } from '../../hooks/wallet/useRowText';
 import { Card } from '../common/Card';
+import { Column } from '../common/Column';
 import type { IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
+import { RowIcon } from '../common/RowIcon';
 import { Stack } from '../common/Stack';
 import { StatusPill } from '../common/StatusPill';
 import { Text } from '../common/Text';
@@ -58,16 +59,16 @@ export function HistoryRow({ row, state, timeZone, onPress }: HistoryRowProps) {
       onPress={onPress}
     >
       <Row>
-        <IconTile {...(isReturn ? RETURN_ICON : SUBJECT_ICONS[row.subject.kind])} />
+        <RowIcon {...(isReturn ? RETURN_ICON : SUBJECT_ICONS[row.subject.kind])} />
         <Row fill wrap gap="xs" justify="flex-end">
-          <Stack gap="xxs" style={styles.description}>
+          <Column minWidth={90}>
             <Text variant="bodyStrong">{title}</Text>
             {subtitle ? (
               <Text variant="caption" tone="secondary">
                 {subtitle}
               </Text>
             ) : null}
-          </Stack>
+          </Column>
           <Stack gap="xxs" align="flex-end">
             <Text
               variant="bodyStrong"
@@ -91,7 +92,5 @@ export function HistoryRow({ row, state, timeZone, onPress }: HistoryRowProps) {
 }
 
 const styles = StyleSheet.create({
-  // The amount moves to its own line when it would leave the description less than this basis.
-  description: { flexGrow: 1, flexBasis: 90 },
   failedAmount: { textDecorationLine: 'line-through' },
 });

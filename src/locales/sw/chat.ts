@@ -65,7 +65,7 @@ export const chat: Translation<typeof english> = {
     andOthers_one: '{{name}} na mwingine {{count}}',
     andOthers_other: '{{name}} na wengine {{count}}',
     own: {
-      booking: 'Umeomba {{seats}}',
+      booking: 'Umeomba nafasi: {{seats}}',
       rental: 'Umeomba kuazima gari hili',
       group_created: 'Umeunda kikundi',
       group_renamed: 'Umebadilisha jina la kikundi kuwa “{{groupName}}”',
@@ -75,7 +75,7 @@ export const chat: Translation<typeof english> = {
       admin_changed: 'Sasa wewe ni msimamizi',
     },
     other: {
-      booking: '{{name}} ameomba {{seats}}',
+      booking: '{{name}} ameomba nafasi: {{seats}}',
       rental: '{{name}} ameomba kuazima gari lako',
       group_created: '{{name}} ameunda kikundi',
       group_renamed: '{{name}} amebadilisha jina la kikundi kuwa “{{groupName}}”',
