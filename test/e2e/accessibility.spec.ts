@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { seedSamples } from '../../dev/samples/seedSamples';
+import { captureScreen } from './support/captureScreen';
+import { expect, test } from './support/fixtures';
+import { runTour } from './tour/runTour';
+import { loadTourData } from './tour/tourData';
+import { listVisits } from './tour/visits';
+
+const SMALLEST_VIEWPORT = { width: 320, height: 568 };
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+  'a, button, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+
+function listSmallTargets(page: Page): Promise<string[]> {
+  const controls = page.locator(CONTROL_SELECTOR).filter({ visible: true });
+  return controls.evaluateAll(
+    (elements: HTMLElement[], minSize) =>
+      elements
+        .filter((element) => !element.closest('[aria-hidden=true]'))
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map(({ ariaLabel, textContent, offsetWidth, offsetHeight }) => {
+          return `${ariaLabel ?? textContent}: ${offsetWidth}x${offsetHeight}`;
+        }),
+    MIN_TARGET_SIZE,
+  );
+}
+
+test('every route passes axe and has 44 px targets on the smallest phone', async ({
+  server,
+  openApp,
+  moveClockTo,
+}) => {
+  test.slow();
+  await seedSamples(server.store);
+  await runTour(listVisits(await loadTourData(server)), {
+    moveClockTo,
+    openApp: (uid, { path }) => openApp(uid, { path, viewport: SMALLEST_VIEWPORT }),
+    async onVisit(page, { name }) {
+      await captureScreen(page, name, [SMALLEST_VIEWPORT]);
+      expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
+    },
+  });
+});
