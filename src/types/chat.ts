@@ -10,7 +10,7 @@ export interface OutboxEntry {
   localPhoto: LocalPhoto | null;
   /**
    * - `waiting`: the connection failed; sent again automatically.
-   * - `refused`: the server said no; sent again only on request.
+   * - `refused`: the server rejected it; sent again only on request.
    * - `sent`: kept until the room's listener has it, so that it does not flicker.
    */
   status: 'sending' | 'waiting' | 'refused' | 'sent';

@@ -11,7 +11,7 @@ export function useLanguageSync(): void {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const isOffline = useIsOffline();
-  // Read once: two phones that followed the live value would overwrite each other for ever.
+  // Read once: two phones that followed the live value would overwrite each other in a loop.
   const sentLanguage = useRef<Language | null>(useCurrentUser().language);
 
   useEffect(() => {

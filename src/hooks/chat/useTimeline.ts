@@ -27,7 +27,7 @@ export function useTimeline(membership: Membership): LoadableList<TimelineItem> 
 
   useEffect(() => {
     if (messages.data && !messages.isStale)
-      dispatch(removeEntries(messages.data.map(({ id }) => id)));
+      void dispatch(removeEntries(messages.data.map(({ id }) => id)));
   }, [dispatch, messages.data, messages.isStale]);
 
   const items = useMemo(

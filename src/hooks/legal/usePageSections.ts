@@ -17,5 +17,9 @@ const LIMIT_PARAMS = {
 
 export function usePageSections(page: 'terms' | 'privacy' | 'help'): PageSection[] {
   const { t } = useTranslation('legal');
-  return Object.values(t(`${page}.sections`, { returnObjects: true, ...LIMIT_PARAMS }));
+  const sections: Record<string, PageSection> = t(`${page}.sections`, {
+    returnObjects: true,
+    ...LIMIT_PARAMS,
+  });
+  return Object.values(sections);
 }
