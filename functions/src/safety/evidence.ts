@@ -3,7 +3,7 @@ import { getDirectConversationId } from '@ayari/domain/chat/ids';
 import type { ParsedInput } from '@ayari/domain/contract';
 import { Refusal } from '@ayari/domain/errors';
 import { LIMITS } from '@ayari/domain/limits';
-import { getTown } from '@ayari/domain/towns/towns';
+import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getMessages } from '../chat/conversations';
 import { getCollection } from '../core/collections';
@@ -50,7 +50,7 @@ async function describeTrip(tx: Transaction, trip: ChatTrip) {
   const manifest = await tx.find('rideManifests', trip.ride_id);
   return {
     ...trip,
-    route: `${getTown(trip.from_town_id).name} → ${getTown(trip.to_town_id).name}`,
+    route: formatRoute(trip.from_town_id, trip.to_town_id),
     status: booking?.status ?? null,
     car: booking?.car ?? null,
     plate: manifest?.plate ?? null,
