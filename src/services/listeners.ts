@@ -56,12 +56,22 @@ interface Page<Item> {
   /** `undefined` until the server has answered. */
   items?: Item[];
   lastSnapshot?: QueryDocumentSnapshot<Item>;
+  /** The cursor of the next page, for as long as this page still has its limited query. */
+  boundary?: QueryDocumentSnapshot<Item>;
   stop?: () => void;
 }
 
+function hasEqualData<Item>(
+  first: QueryDocumentSnapshot<Item>,
+  second?: QueryDocumentSnapshot<Item>,
+) {
+  return JSON.stringify(first.data()) === JSON.stringify(second?.data());
+}
+
 /**
- * Keeps a paged query live. Loading more closes the last page at its final document, so that an
- * insertion or a removal never opens a gap or an overlap between two pages.
+ * Keeps a paged query live. Once an insertion or a removal moves the end of an earlier page, that
+ * page is closed at the next one's cursor, so that no gap or overlap opens. Closing reads the page
+ * again, which is why it waits until then.
  */
 export function watchPages<Arg, Item>(
   buildQuery: QueryBuilder<Arg, Item>,
@@ -73,7 +83,7 @@ export function watchPages<Arg, Item>(
   const pages: Page<Item>[] = [];
   const isLastPageFull = () => pages.at(-1)?.items?.length === pageSize;
 
-  function listen(page: Page<Item>, pageQuery: Query<Item>) {
+  function listen(page: Page<Item>, pageQuery: Query<Item>): void {
     page.stop?.();
     page.stop = onSnapshot(
       pageQuery,
@@ -81,6 +91,11 @@ export function watchPages<Arg, Item>(
       (snapshot) => {
         // A cached result can be partial or empty, and would read as "there are none".
         if (snapshot.metadata.fromCache) return observer.onStale();
+        const { boundary } = page;
+        if (boundary && !hasEqualData(boundary, snapshot.docs.at(-1))) {
+          page.boundary = undefined;
+          return listen(page, query(page.range, endAt(boundary), limit(CLOSED_PAGE_LIMIT)));
+        }
         page.items = snapshot.docs.map((document) => document.data());
         page.lastSnapshot = snapshot.docs.at(-1);
         if (pages.some((other) => !other.items)) return;
@@ -105,7 +120,7 @@ export function watchPages<Arg, Item>(
     loadMore() {
       const page = pages.at(-1);
       if (!page?.lastSnapshot || !isLastPageFull()) return;
-      listen(page, query(page.range, endAt(page.lastSnapshot), limit(CLOSED_PAGE_LIMIT)));
+      page.boundary = page.lastSnapshot;
       openPage(query(baseQuery, startAfter(page.lastSnapshot)));
     },
   };
