@@ -61,11 +61,15 @@ service cloud.firestore {
     // Rides
 
     match /rides/{id} {
+      function isActiveWoman(user) {
+        return user.gender == 'female' && user.status == 'active';
+      }
+
       // A plain comparison: with `data.get('women_only', false)` an unfiltered list would pass.
       allow read: if isSignedIn()
         && (resource.data.women_only == false
           || isUser(resource.data.driver_id)
-          || (getUser().gender == 'female' && isActive()));
+          || isActiveWoman(getUser()));
     }
 
     match /rideManifests/{id} {
