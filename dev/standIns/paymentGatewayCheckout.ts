@@ -13,7 +13,9 @@ function renderPage(content: string): string {
 /** The gateway stand-in's checkout page, where the payer pays or declines an order. */
 export function createCheckoutEndpoint(store: StandInStore): Endpoint {
   return async (server, request, response) => {
-    const order = findOrder(store, 'paymentGateway', String(request.query.reference));
+    const { reference } = request.query;
+    const order =
+      typeof reference === 'string' ? findOrder(store, 'paymentGateway', reference) : undefined;
     if (order?.behavior !== 'checkout' && order?.behavior !== 'stay_pending') {
       response.status(404).send(renderPage('<p>No open payment has this reference.</p>'));
       return;

@@ -85,7 +85,7 @@ export async function dispatchCall<Name extends CallableName>(
   body: unknown,
 ): Promise<CallOutput<Name>> {
   try {
-    return (await routeCall(server, name, caller, body)) as CallOutput<Name>;
+    return await routeCall(server, name, caller, body);
   } catch (error) {
     throw isContentionError(error) ? new Refusal('busy') : error;
   }

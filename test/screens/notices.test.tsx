@@ -58,7 +58,7 @@ test.each([
 
 describe('a push while a chat room is open', () => {
   async function receivePush(conversationId: string) {
-    const register = jest.fn((_uid, _onPush) => () => {});
+    const register = jest.fn(() => () => {});
     await renderScreen(
       'ChatRoom',
       { conversationId: 'room' },
