@@ -75,6 +75,10 @@ export async function expectBacklogCleared(
   const server = createAuditedServer();
   onTestFinished(server.closeProject);
   for (const name of collections) await DUE_DOCUMENT_CREATORS[name]!(server);
+  // The top-ups that funded the wallets are not part of the backlog.
+  for (const { id } of await server.listDocuments('topUps', { status: 'succeeded' })) {
+    await server.db.doc(`topUps/${id}`).update({ due_at: null });
+  }
   await cloneDocuments(server, Math.ceil(documentCount / collections.length) - 1);
   for (const name of collections)
     await server.db.doc(`${name}/${MALFORMED_ID}`).set({ due_at: new Date(0) });
