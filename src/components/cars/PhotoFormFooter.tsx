@@ -19,10 +19,10 @@ export function PhotoFormFooter({
   arePhotosSent,
   onSubmit,
 }: PhotoFormFooterProps) {
-  const { t } = useTranslation('cars');
+  const { t } = useTranslation(['cars', 'common']);
   return (
     <>
-      {hasErrors && <Callout tone="danger" message={t('form.hasErrors')} />}
+      {hasErrors && <Callout tone="danger" message={t('common:formInvalid')} />}
       {!arePhotosSent && <Callout message={t('form.photosPending')} />}
       <CommandButton command={command} label={label} disabled={!arePhotosSent} onPress={onSubmit} />
     </>

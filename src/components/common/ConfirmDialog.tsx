@@ -48,24 +48,18 @@ export function ConfirmDialog({
         onDismiss={handleCancel}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Stack align="center">
-            <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} shape="circle" />
-            <CenteredMessage title={title} message={message} />
-          </Stack>
-          <Stack gap="sm">
-            <Button
-              label={confirmLabel}
-              variant={tone === 'danger' ? 'destructive' : 'primary'}
-              onPress={() => submitAnswer(true)}
-            />
-            <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={handleCancel} />
-          </Stack>
+        <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
+          <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} shape="circle" />
+          <CenteredMessage title={title} message={message} />
         </ScrollView>
+        <Stack gap="sm" style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            variant={tone === 'danger' ? 'destructive' : 'primary'}
+            onPress={() => submitAnswer(true)}
+          />
+          <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={handleCancel} />
+        </Stack>
       </PaperModal>
     </ModalFrame>
   );
@@ -80,5 +74,11 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceQuiet,
   },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  content: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  buttons: { padding: spacing.xl, paddingTop: spacing.md },
 });

@@ -1,8 +1,8 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '../../constants/theme';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
 import { Row } from './Row';
+import { RowIcon } from './RowIcon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -13,9 +13,6 @@ export interface RowLabelProps {
   tone?: Tone;
 }
 
-// Above this font scale the text needs the icon's width.
-const MAX_FONT_SCALE_WITH_ICON = 1.4;
-
 /** The icon, label and description that begin a menu, switch, checkbox or stepper row. */
 export function RowLabel({
   label,
@@ -24,12 +21,9 @@ export function RowLabel({
   tone,
   value,
 }: RowLabelProps & { value?: string }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <Row fill>
-      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
-        <IconTile icon={icon} tone={tone} size={36} />
-      )}
+      {icon && <RowIcon icon={icon} tone={tone} size={36} />}
       <Stack fill gap="none">
         <Row wrap gap="none" justify="space-between" style={styles.labelRow}>
           <Text variant="bodyStrong" tone={tone === 'danger' ? 'danger' : 'primary'}>

@@ -43,7 +43,12 @@ export function Toast({ message, tone = 'success', onPress, onDismiss }: ToastPr
       aria-live="polite"
       style={[styles.toast, { opacity, top, borderColor: tones[tone].border }]}
     >
-      <Touchable label={message} onPress={handlePress} style={styles.body}>
+      <Touchable
+        label={message}
+        tabIndex={onPress ? 0 : -1}
+        onPress={handlePress}
+        style={styles.body}
+      >
         <Icon name={TONE_ICONS[tone]} tone={tone} size={22} />
         <Text style={styles.message} numberOfLines={4}>
           {message}

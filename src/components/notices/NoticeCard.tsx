@@ -2,8 +2,11 @@ import type { Notice, NoticeTarget } from '@ayari/domain/notices/documents';
 import { NOTICE_DEFINITIONS } from '@ayari/domain/notices/kinds';
 import { renderNotice } from '@ayari/domain/notices/renderNotice';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { Card } from '../common/Card';
+import { Column } from '../common/Column';
 import type { IconName } from '../common/Icon';
 import { Row } from '../common/Row';
 import { RowIcon } from '../common/RowIcon';
@@ -40,10 +43,10 @@ export function NoticeCard({ notice, time, isNew, onPress }: NoticeCardProps) {
           tone={NOTICE_DEFINITIONS[notice.kind].tone}
         />
         <Stack fill gap="xxs">
-          <Row gap="sm">
-            <Stack fill>
+          <Row wrap gap="none" style={styles.heading}>
+            <Column minWidth={115}>
               <Text variant="bodyStrong">{title}</Text>
-            </Stack>
+            </Column>
             <Text variant="caption" tone="muted">
               {time}
             </Text>
@@ -57,3 +60,7 @@ export function NoticeCard({ notice, time, isNew, onPress }: NoticeCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { columnGap: spacing.sm },
+});

@@ -10,7 +10,7 @@ import type { Route } from './routeStyle';
 
 interface RouteViewProps {
   townIds: readonly string[];
-  /** The ends of the highlighted stretch, as indexes of `townIds`. Default to the whole route. */
+  /** The ends of the highlighted segment, as indexes of `townIds`. Default to the whole route. */
   fromIndex?: number;
   toIndex?: number;
 }

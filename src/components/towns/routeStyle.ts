@@ -1,7 +1,7 @@
 import type { Town } from '@ayari/domain/towns/towns';
 import { colors } from '../../constants/theme';
 
-/** A ride's towns, and the indexes of the highlighted stretch's two ends. */
+/** A ride's towns, and the indexes of the highlighted segment's two ends. */
 export interface Route {
   towns: Town[];
   fromIndex: number;

@@ -49,7 +49,6 @@ export const cars = {
     car: 'Your car',
     offer: 'Place, price and dates',
     borrowers: 'Who can borrow it',
-    hasErrors: 'Check the fields marked in red.',
     photosPending: 'You can save once every photo is sent.',
     saved: 'Your car is saved',
   },

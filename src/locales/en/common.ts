@@ -60,6 +60,7 @@ export const common = {
     emptyTitle: 'Not saved on this phone',
     emptyMessage: 'This will load as soon as your signal is back.',
   },
+  formInvalid: 'Some details above need your attention.',
   loadFailed: 'We couldn’t load this',
   refreshFailed: 'This may be out of date',
   discard: {

@@ -17,7 +17,6 @@ export const profile = {
     genderHint: 'Self-declared and never shown to others. Women can see and book women-only rides.',
     country: 'Country',
     homeTown: 'Home town',
-    invalid: 'Some details above need your attention.',
     genderRequired: 'Choose one. It is self-declared and never shown to others.',
   },
   genders: {

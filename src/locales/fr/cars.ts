@@ -52,7 +52,6 @@ export const cars: Translation<typeof english> = {
     car: 'Votre voiture',
     offer: 'Lieu, prix et dates',
     borrowers: 'Qui peut l’emprunter',
-    hasErrors: 'Vérifiez les champs en rouge.',
     photosPending: 'Vous pourrez enregistrer une fois les photos envoyées.',
     saved: 'Votre voiture est enregistrée',
   },

@@ -63,6 +63,7 @@ export const common: Translation<typeof english> = {
     emptyTitle: 'Pas enregistré sur ce téléphone',
     emptyMessage: 'Le chargement reprendra dès le retour du réseau.',
   },
+  formInvalid: 'Des informations ci-dessus sont à corriger.',
   loadFailed: 'Chargement impossible',
   refreshFailed: 'Ces informations ne sont peut-être plus à jour',
   discard: {

@@ -21,7 +21,6 @@ export const profile: Translation<typeof english> = {
       'Déclaré par vous, jamais montré aux autres. Les femmes voient et réservent les trajets entre femmes.',
     country: 'Pays',
     homeTown: 'Ville de résidence',
-    invalid: 'Des informations ci-dessus sont à corriger.',
     genderRequired: 'Faites un choix. Il est déclaratif et jamais montré aux autres.',
   },
   genders: {

@@ -52,7 +52,6 @@ export const cars: Translation<typeof english> = {
     car: 'Gari lako',
     offer: 'Mahali, bei na tarehe',
     borrowers: 'Nani anaweza kulikodi',
-    hasErrors: 'Kagua sehemu zenye alama nyekundu.',
     photosPending: 'Utaweza kuhifadhi picha zote zikishatumwa.',
     saved: 'Gari lako limehifadhiwa',
   },

@@ -63,6 +63,7 @@ export const common: Translation<typeof english> = {
     emptyTitle: 'Haijahifadhiwa kwenye simu hii',
     emptyMessage: 'Itapakia mara tu mtandao utakaporudi.',
   },
+  formInvalid: 'Baadhi ya maelezo hapo juu yanahitaji kurekebishwa.',
   loadFailed: 'Hatukuweza kupakia',
   refreshFailed: 'Huenda taarifa hizi zimepitwa na wakati',
   discard: {

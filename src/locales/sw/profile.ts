@@ -21,7 +21,6 @@ export const profile: Translation<typeof english> = {
       'Unaitaja mwenyewe na haionyeshwi kwa wengine. Wanawake huona na kuweka nafasi kwenye safari za wanawake pekee.',
     country: 'Nchi',
     homeTown: 'Mji wa nyumbani',
-    invalid: 'Baadhi ya maelezo hapo juu yanahitaji kurekebishwa.',
     genderRequired: 'Chagua moja. Unaitaja mwenyewe na haionyeshwi kwa wengine.',
   },
   genders: {
