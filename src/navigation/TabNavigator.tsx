@@ -1,10 +1,14 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+} from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { MAX_BADGE_COUNT } from '../constants/badges';
-import { colors, fontFamilies, sizes, spacing, typography } from '../constants/theme';
+import { colors, fontFamilies, opacities, sizes, spacing, typography } from '../constants/theme';
 import { useUnreadChatCount } from '../hooks/useUnreadChatCount';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -26,6 +30,13 @@ function formatBadge(count: number): string | undefined {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
+/** The default tab shows a press on Android only. `delayPressIn` is a browser prop. */
+const PRESS_FEEDBACK = { pressOpacity: opacities.pressed, delayPressIn: 0 };
+
+function renderTabButton(props: BottomTabBarButtonProps) {
+  return <PlatformPressable {...props} {...PRESS_FEEDBACK} />;
+}
+
 export function TabNavigator() {
   const { t } = useTranslation('tabs');
   const insets = useSafeAreaInsets();
@@ -40,6 +51,7 @@ export function TabNavigator() {
         tabBarStyle: [styles.bar, { height: sizes.header + insets.bottom }],
         // The bar's height is fixed, so scaled labels would be clipped.
         tabBarAllowFontScaling: false,
+        tabBarButton: renderTabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
