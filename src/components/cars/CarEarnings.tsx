@@ -1,16 +1,15 @@
 import { CURRENCIES } from '@ayari/domain/money/currencies';
 import type { Car } from '@ayari/domain/rentals/documents';
 import { useTranslation } from 'react-i18next';
+import { useCarRecord } from '../../hooks/cars/useCarRecord';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useResource } from '../../hooks/useResource';
-import { carRecordResource } from '../../redux/api/cars';
 import { DetailRow } from '../common/DetailRow';
 import { Skeleton } from '../common/Skeleton';
 
 export function CarEarnings({ car }: { car: Car }) {
   const { t } = useTranslation('cars');
   const { formatAmount } = useFormatters();
-  const { data: record, failure } = useResource(carRecordResource, car.id);
+  const { data: record, failure } = useCarRecord(car.id);
   if (!record) return failure ? null : <Skeleton height={20} />;
 
   const { earnings, paid_rental_count: count } = record;

@@ -1,7 +1,6 @@
 import type { Profile } from '@ayari/domain/accounts/documents';
 import { useTranslation } from 'react-i18next';
-import { useResource } from '../../hooks/useResource';
-import { profileResource } from '../../redux/api/users';
+import { useProfile } from '../../hooks/accounts/useProfile';
 import { PersonRow } from '../common/PersonRow';
 import { SkeletonRow } from '../common/SkeletonRow';
 import { StatusPill } from '../common/StatusPill';
@@ -15,7 +14,7 @@ interface MemberRowProps {
 
 export function MemberRow({ uid, isAdmin, isCurrentUser, onPress }: MemberRowProps) {
   const { t } = useTranslation('chat');
-  const { data: member, failure } = useResource(profileResource, uid);
+  const { data: member, failure } = useProfile(uid);
   if (member === undefined && !failure) return <SkeletonRow />;
   if (!member) return null;
   return (

@@ -3,10 +3,9 @@ import { getStop, listRouteCountries } from '@ayari/domain/rides/route';
 import { formatRoute } from '@ayari/domain/towns/formatRoute';
 import { getTown } from '@ayari/domain/towns/towns';
 import { useTranslation } from 'react-i18next';
+import { useRideManifest } from '../../hooks/driving/useRideManifest';
 import { delayStop } from '../../hooks/riding/useTripFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useResource } from '../../hooks/useResource';
-import { rideManifestResource } from '../../redux/api/rides';
 import { SafetyPanel } from '../safety/SafetyPanel';
 
 interface DriverSafetyPanelProps {
@@ -22,7 +21,7 @@ export function DriverSafetyPanel({ ride, bookings, compact }: DriverSafetyPanel
   const names = bookings
     .filter((booking) => booking.status === 'accepted')
     .map((booking) => booking.passenger.display_name);
-  const plate = useResource(rideManifestResource, names.length > 0 ? ride.id : null).data?.plate;
+  const plate = useRideManifest(names.length > 0 ? ride.id : null).data?.plate;
   if (names.length === 0) return null;
 
   const stops = ride.itinerary.map((stop) => delayStop(stop, ride.delay_minutes));

@@ -2,10 +2,8 @@ import type { Ride } from '@ayari/domain/rides/documents';
 import { countTakenSeats } from '@ayari/domain/rides/seats';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMyRides } from '../../hooks/driving/useMyTrips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useResource } from '../../hooks/useResource';
-import { pastRidesResource, upcomingRidesResource } from '../../redux/api/rides';
 import { EmptyState } from '../common/EmptyState';
 import { FactChip } from '../common/FactChip';
 import { PagedList } from '../common/PagedList';
@@ -15,10 +13,7 @@ import { RideStatusPill } from '../rides/RideStatusPill';
 export function DrivingList({ isPast, header }: { isPast: boolean; header: ReactNode }) {
   const { t } = useTranslation(['trips', 'offer']);
   const navigation = useAppNavigation();
-  const rides = useResource(
-    isPast ? pastRidesResource : upcomingRidesResource,
-    useCurrentUser().id,
-  );
+  const rides = useMyRides({ isPast });
 
   function renderChips(ride: Ride) {
     return (

@@ -3,11 +3,9 @@ import type { Booking } from '@ayari/domain/rides/documents';
 import { getBookingStatus } from '@ayari/domain/rides/lifecycle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMyBookings } from '../../hooks/driving/useMyTrips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
-import { useResource } from '../../hooks/useResource';
-import { pastBookingsResource, upcomingBookingsResource } from '../../redux/api/rides';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { EmptyState } from '../common/EmptyState';
@@ -42,10 +40,7 @@ function BookingCard({ booking }: { booking: Booking }) {
 export function RidingList({ isPast, header }: { isPast: boolean; header: ReactNode }) {
   const { t } = useTranslation(['trips', 'rides']);
   const navigation = useAppNavigation();
-  const bookings = useResource(
-    isPast ? pastBookingsResource : upcomingBookingsResource,
-    useCurrentUser().id,
-  );
+  const bookings = useMyBookings({ isPast });
   return (
     <PagedList
       list={bookings}

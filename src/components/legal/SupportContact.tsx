@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useSupportEmail } from '../../hooks/legal/useSupportEmail';
 import { useSession } from '../../hooks/useSession';
-import { getSetup } from '../../services/setup';
 import { MenuGroup } from '../common/MenuGroup';
 import { LinkRow } from './LinkRow';
 
 export function SupportContact() {
   const { t } = useTranslation('legal');
   const { uid } = useSession();
-  const email = getSetup().config.supportEmail;
+  const email = useSupportEmail();
   const subject = uid === null ? 'Ayari' : t('contact.reference', { id: uid });
   return (
     <MenuGroup>

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useLatestNotice } from '../../hooks/notices/useLatestNotice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useResource } from '../../hooks/useResource';
-import { latestNoticeResource } from '../../redux/api/notices';
 import { IconButton } from '../common/IconButton';
 import { UnreadDot } from './UnreadDot';
 
@@ -12,7 +10,7 @@ import { UnreadDot } from './UnreadDot';
 export function NoticeBell() {
   const { t } = useTranslation('notices');
   const navigation = useAppNavigation();
-  const latestNotice = useResource(latestNoticeResource, useCurrentUser().id).data?.[0];
+  const latestNotice = useLatestNotice();
   const hasUnread = latestNotice?.is_read === false;
   return (
     <View>

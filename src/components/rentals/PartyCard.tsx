@@ -1,9 +1,8 @@
 import type { PersonSummary } from '@ayari/domain/accounts/documents';
 import type { RentalRole } from '@ayari/domain/rentals/documents';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/accounts/useProfile';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useResource } from '../../hooks/useResource';
-import { profileResource } from '../../redux/api/users';
 import { MessageButton } from '../chat/MessageButton';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
@@ -14,7 +13,7 @@ import { Stack } from '../common/Stack';
 export function PartyCard({ person, party }: { person: PersonSummary; party: RentalRole }) {
   const { t } = useTranslation(['rentals', 'common']);
   const navigation = useAppNavigation();
-  const { data: profile } = useResource(profileResource, person.id);
+  const { data: profile } = useProfile(person.id);
   // A deleted account has no profile to open and nobody to message.
   if (profile === null) return null;
   return (

@@ -2,14 +2,13 @@ import { LIMITS } from '@ayari/domain/limits';
 import { USER_REPORT_CATEGORIES } from '@ayari/domain/moderation/documents';
 import { safetyContract } from '@ayari/domain/safety/contract';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/accounts/useProfile';
 import { useEmergencyLine } from '../../hooks/safety/useEmergencyLine';
 import { useBlockedIds } from '../../hooks/useBlockedIds';
 import { useCommand } from '../../hooks/useCommand';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useResource } from '../../hooks/useResource';
 import { useZodForm } from '../../hooks/useZodForm';
-import { profileResource } from '../../redux/api/users';
 import type { SafetyParams } from '../../types/routes/safety';
 import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
@@ -32,7 +31,7 @@ function getSubjectKind({ conversationId, messageId }: ReportSubject) {
 export function ReportForm({ subject, onSent }: { subject: ReportSubject; onSent: () => void }) {
   const { t } = useTranslation('safety');
   const command = useCommand('reportUser');
-  const profile = useResource(profileResource, subject.userId).data;
+  const profile = useProfile(subject.userId).data;
   const isBlocked = useBlockedIds().includes(subject.userId);
   const emergencyLine = useEmergencyLine(useCurrentUser().country);
   const kind = getSubjectKind(subject);

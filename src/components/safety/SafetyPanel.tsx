@@ -1,12 +1,12 @@
 import type { CountryCode } from '@ayari/domain/places/countries';
 import { getEmergencyNumber } from '@ayari/domain/safety/emergencyNumbers';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialler } from '../../hooks/safety/useDialler';
+import { usePositionRefresh } from '../../hooks/safety/usePositionRefresh';
 import { useTrustedContacts } from '../../hooks/safety/useTrustedContacts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShareText } from '../../hooks/useShareText';
-import { refreshPosition } from '../../services/emergency';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { MenuRow } from '../common/MenuRow';
@@ -36,8 +36,7 @@ export function SafetyPanel({ country, routeCountries = [], tripText, compact }:
   const [isSosVisible, setIsSosVisible] = useState(false);
   const countries = [...new Set([country, ...routeCountries])];
 
-  // SOS never waits for GPS, so the system needs a recent position before it is triggered.
-  useEffect(() => void refreshPosition(), []);
+  usePositionRefresh();
 
   function triggerSos() {
     setIsSosVisible(true);

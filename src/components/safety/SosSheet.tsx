@@ -1,10 +1,9 @@
 import type { CountryCode } from '@ayari/domain/places/countries';
 import { useTranslation } from 'react-i18next';
+import { useSmsComposer } from '../../hooks/safety/useSmsComposer';
 import { useSosMessage } from '../../hooks/safety/useSosMessage';
 import { useTrustedContacts } from '../../hooks/safety/useTrustedContacts';
 import { useShareText } from '../../hooks/useShareText';
-import { useToast } from '../../hooks/useToast';
-import { openSmsComposer } from '../../services/emergency';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -21,23 +20,17 @@ interface SosSheetProps {
 export function SosSheet({ countries, tripText, onClose }: SosSheetProps) {
   const { t } = useTranslation('safety');
   const shareText = useShareText();
-  const showToast = useToast();
+  const composeSms = useSmsComposer();
   const contacts = useTrustedContacts().data ?? [];
   const message = useSosMessage(countries, tripText);
   const names = contacts.map(({ name }) => name).join(', ');
-
-  function composeSms() {
-    const phones = contacts.map(({ phone }) => phone);
-    openSmsComposer(phones, message).catch(() =>
-      showToast({ tone: 'danger', message: t('sos.textFailed') }),
-    );
-  }
+  const phones = contacts.map(({ phone }) => phone);
 
   const smsButton = (
     <Button
       icon="message-alert-outline"
       label={t(names ? 'sos.textContacts' : 'sos.textAnyone')}
-      onPress={composeSms}
+      onPress={() => composeSms(phones, message)}
     />
   );
 

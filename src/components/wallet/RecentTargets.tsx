@@ -3,9 +3,8 @@ import type { RechargeKind } from '@ayari/domain/wallet/documents';
 import { listRecentTargets } from '@ayari/domain/wallet/recharges';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useResource } from '../../hooks/useResource';
 import type { SavedTarget } from '../../hooks/wallet/useRechargeForm';
-import { rechargesResource } from '../../redux/api/wallet';
+import { useRecharges } from '../../hooks/wallet/useRecharges';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Row';
 
@@ -17,9 +16,7 @@ interface RecentTargetsProps {
 export function RecentTargets({ kind, onSelect }: RecentTargetsProps) {
   const { t } = useTranslation('wallet');
   const user = useCurrentUser();
-  const recent = listRecentTargets(
-    useResource(rechargesResource, { uid: user.id, kind }).data ?? [],
-  );
+  const recent = listRecentTargets(useRecharges(kind).data ?? []);
   const isAirtime = kind === 'airtime';
   if (!isAirtime && recent.length === 0) return null;
 

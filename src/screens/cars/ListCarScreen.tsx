@@ -8,10 +8,11 @@ import { PhotoFormFooter } from '../../components/cars/PhotoFormFooter';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { useCarForm, type EditedCar } from '../../hooks/cars/useCarForm';
+import { useCarRecord } from '../../hooks/cars/useCarRecord';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useResource } from '../../hooks/useResource';
 import { useToast } from '../../hooks/useToast';
-import { carRecordResource, carResource } from '../../redux/api/cars';
+import { carResource } from '../../redux/api/cars';
 import type { ScreenProps } from '../../types/navigation';
 
 function CarForm({ edited }: { edited?: EditedCar }) {
@@ -54,7 +55,7 @@ export function ListCarScreen({ route }: ScreenProps<'ListCar'>) {
   const { t } = useTranslation('cars');
   const carId = route.params?.carId ?? null;
   const car = useResource(carResource, carId);
-  const record = useResource(carRecordResource, carId);
+  const record = useCarRecord(carId);
   if (carId === null) return <CarForm />;
   if (!car.data || !record.data) {
     return <CarFallback title={t('form.editTitle')} loadable={car.data ? record : car} />;

@@ -4,14 +4,12 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useResource } from '../../hooks/useResource';
-import { myCarsResource } from '../../redux/api/cars';
+import { useMyCars } from '../../hooks/cars/useMyCars';
 import type { ScreenProps } from '../../types/navigation';
 
 export function MyCarsScreen({ navigation }: ScreenProps<'MyCars'>) {
   const { t } = useTranslation('cars');
-  const cars = useResource(myCarsResource, useCurrentUser().id);
+  const cars = useMyCars();
   return (
     <Screen
       title={t('mine.title')}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { RideFallback } from '../../components/driving/RideFallback';
 import { useOwnRide } from '../../hooks/driving/useOwnRide';
-import { useResource } from '../../hooks/useResource';
-import { rideManifestResource } from '../../redux/api/rides';
+import { useRideManifest } from '../../hooks/driving/useRideManifest';
 import type { ScreenProps } from '../../types/navigation';
 import type { DrivingParams } from '../../types/routes/driving';
 import { CopiedOffer } from './CopiedOffer';
@@ -14,7 +13,7 @@ import { NewOffer } from './NewOffer';
 function PrefilledOffer({ rideId, mode }: NonNullable<DrivingParams['OfferRide']>) {
   const { t } = useTranslation('offer');
   const ride = useOwnRide(rideId);
-  const manifest = useResource(rideManifestResource, rideId);
+  const manifest = useRideManifest(rideId);
   if (!ride.data || !manifest.data) {
     return (
       <Screen title={t(`titles.${mode}`)}>

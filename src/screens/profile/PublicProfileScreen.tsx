@@ -7,11 +7,11 @@ import { ProfileHero } from '../../components/profile/ProfileHero';
 import { ProfileFallback } from '../../components/profile/ProfileFallback';
 import { ReviewCard } from '../../components/profile/ReviewCard';
 import { PersonMenu } from '../../components/safety/PersonMenu';
+import { useProfile } from '../../hooks/accounts/useProfile';
 import { useBlockedIds } from '../../hooks/useBlockedIds';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useResource } from '../../hooks/useResource';
 import { reviewsResource } from '../../redux/api/ratings';
-import { profileResource } from '../../redux/api/users';
 import type { ScreenProps } from '../../types/navigation';
 
 export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>) {
@@ -19,7 +19,7 @@ export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>) {
   const { t } = useTranslation(['profile', 'common']);
   const isOwnProfile = useCurrentUser().id === userId;
   const isBlocked = useBlockedIds().includes(userId);
-  const profile = useResource(profileResource, userId);
+  const profile = useProfile(userId);
   const reviews = useResource(reviewsResource, userId);
 
   if (!profile.data) {

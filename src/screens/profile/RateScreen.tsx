@@ -12,12 +12,11 @@ import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
 import { FormField } from '../../components/forms/FormField';
 import { ProfileFallback } from '../../components/profile/ProfileFallback';
+import { useProfile } from '../../hooks/accounts/useProfile';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useResource } from '../../hooks/useResource';
 import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
-import { profileResource } from '../../redux/api/users';
 import type { ScreenProps } from '../../types/navigation';
 
 const ratingSchema = ratingContract.rate.input.pick({ stars: true, comment: true });
@@ -29,7 +28,7 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
   const { contextType, contextId, userId } = route.params;
   const { t } = useTranslation('profile');
   const showToast = useToast();
-  const profile = useResource(profileResource, userId);
+  const profile = useProfile(userId);
   const command = useCommand('rate');
   const { control, handleSubmit } = useZodForm(ratingSchema, { stars: 0, comment: '' });
   const [stars, comment] = useWatch({ control, name: ['stars', 'comment'] });

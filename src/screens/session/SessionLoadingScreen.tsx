@@ -13,14 +13,7 @@ export function SessionLoadingScreen() {
   return (
     <Screen header="none">
       <LoadableFallback loadable={user} />
-      {user.failure && (
-        <Button
-          variant="text"
-          label={t('signOut.action')}
-
-          onPress={signOut}
-        />
-      )}
+      {user.failure && <Button variant="text" label={t('signOut.action')} onPress={signOut} />}
     </Screen>
   );
 }

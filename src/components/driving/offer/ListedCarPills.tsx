@@ -2,10 +2,9 @@ import { getCarName } from '@ayari/domain/rentals/cars';
 import type { Car } from '@ayari/domain/rentals/documents';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCarRecord } from '../../../hooks/cars/useCarRecord';
+import { useMyCars } from '../../../hooks/cars/useMyCars';
 import { useOfferFields } from '../../../hooks/driving/useOfferFields';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useResource } from '../../../hooks/useResource';
-import { carRecordResource, myCarsResource } from '../../../redux/api/cars';
 import { FieldFrame } from '../../common/FieldFrame';
 import { Pill } from '../../common/Pill';
 import { Row } from '../../common/Row';
@@ -14,9 +13,9 @@ import { Row } from '../../common/Row';
 export function ListedCarPills() {
   const { t } = useTranslation('offer');
   const { values, setField } = useOfferFields();
-  const cars = useResource(myCarsResource, useCurrentUser().id).data ?? [];
+  const cars = useMyCars().data ?? [];
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const plate = useResource(carRecordResource, selectedId).data?.plate;
+  const plate = useCarRecord(selectedId).data?.plate;
 
   // The plate is in a private document, which loads after its car is selected.
   const fillPlate = useEffectEvent(() => {

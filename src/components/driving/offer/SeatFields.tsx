@@ -3,9 +3,8 @@ import { getRoutePriceId } from '@ayari/domain/rides/pricing';
 import { getStop } from '@ayari/domain/rides/route';
 import { useTranslation } from 'react-i18next';
 import { useOfferFields } from '../../../hooks/driving/useOfferFields';
+import { useRoutePrice } from '../../../hooks/driving/useRoutePrice';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useResource } from '../../../hooks/useResource';
-import { routePriceResource } from '../../../redux/api/rides';
 import { MenuGroup } from '../../common/MenuGroup';
 import { Stepper } from '../../common/Stepper';
 import { AmountField } from '../../fields/AmountField';
@@ -18,7 +17,7 @@ export function SeatFields({ takenSeatCount }: { takenSeatCount: number }) {
   const { currency } = values;
   const routePriceId =
     townIds && getRoutePriceId(getStop(townIds, 0), getStop(townIds, -1), currency);
-  const routePrice = useResource(routePriceResource, routePriceId).data;
+  const routePrice = useRoutePrice(routePriceId).data;
 
   function getPriceHint() {
     if (takenSeatCount > 0) return t('price.newBookings');
