@@ -28,22 +28,25 @@ async function writeReadmeImage(name: string): Promise<void> {
 }
 
 test('capture every screen', async ({ server, openApp, moveClockTo }) => {
-  const args: string[] = JSON.parse(process.env.AYARI_SCREENSHOT_ARGS ?? '[]');
+  const args = JSON.parse(process.env.AYARI_SCREENSHOT_ARGS ?? '[]') as string[];
   const { language, width, height, textScale, extremes } = parseOptions(args);
-  const device = { locale: language, viewport: { width, height }, deviceScaleFactor: 2 };
 
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await seedSamples(server.store);
   if (extremes) await applyExtremeValues(server);
 
+  const page = await openApp(null, {
+    locale: language,
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+  });
+  if (textScale !== 1) await simulateTextScale(page, textScale);
   await runTour(listVisits(await loadTourData(server)), {
+    page,
+    server,
     moveClockTo,
-    async openApp(uid, options) {
-      const page = await openApp(uid, { ...options, ...device });
-      if (textScale !== 1) await simulateTextScale(page, textScale);
-      return page;
-    },
-    async onVisit(page, { name }) {
+    async onVisit({ name }) {
       await page.waitForTimeout(RENDER_DELAY_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
     },

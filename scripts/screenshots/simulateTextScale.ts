@@ -15,7 +15,7 @@ function scaleTextElements(textScale: number): void {
   function getElementScale(element: HTMLElement): number {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber')) ?? '';
     let scale = textScale;
-    let parent: Fiber | null | undefined = Reflect.get(element, fiberKey)?.return;
+    let parent = (Reflect.get(element, fiberKey) as Fiber | undefined)?.return;
     while (parent && typeof parent.type !== 'string') {
       const { allowFontScaling = true, maxFontSizeMultiplier = scale } = parent.memoizedProps ?? {};
       scale = allowFontScaling ? Math.min(scale, maxFontSizeMultiplier) : 1;

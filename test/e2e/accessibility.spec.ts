@@ -33,10 +33,12 @@ test('every route passes axe and has 44 px targets on the smallest phone', async
 }) => {
   test.slow();
   await seedSamples(server.store);
+  const page = await openApp(null, { viewport: SMALLEST_VIEWPORT, reducedMotion: 'reduce' });
   await runTour(listVisits(await loadTourData(server)), {
+    page,
+    server,
     moveClockTo,
-    openApp: (uid, { path }) => openApp(uid, { path, viewport: SMALLEST_VIEWPORT }),
-    async onVisit(page, { name }) {
+    async onVisit({ name }) {
       await captureScreen(page, name, [SMALLEST_VIEWPORT]);
       expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
     },

@@ -40,9 +40,7 @@ test('acceptance 1: a new account gets Profile setup, and Home only once it is s
 }) => {
   const page = await openApp(null);
   await expect(getHeading(page, 'Ayari')).toBeVisible();
-  await captureScreen(page, 'sign-in');
   await getButton(page, 'Continue with phone').click();
-  await captureScreen(page, 'sign-in-phone');
   await submitPhone(page, '0802 123 4567');
   const code = getLatestCode(server, NEW_PHONE);
   await getTextbox(page, 'Code').fill(getIncorrectCode(code));
@@ -50,7 +48,6 @@ test('acceptance 1: a new account gets Profile setup, and Home only once it is s
   await captureScreen(page, 'sign-in-code');
   await getTextbox(page, 'Code').fill(code);
   await expect(getTextbox(page, 'Phone number')).toHaveValue('802 123 4567');
-  await captureScreen(page, 'profile-setup');
 
   await page.goto('/');
   await getButton(page, 'Save').click();
@@ -122,10 +119,8 @@ test('the session, a profile edit and the language survive a reload', async ({
   });
   const page = await openApp(user.id, { path: '/profile' });
   await expect(getHeading(page, 'Amina Bello')).toBeVisible();
-  await captureScreen(page, 'profile');
   await getButton(page, 'Edit profile').click();
   await getTextbox(page, 'Name').fill('Amina Bello-Ọláwálé');
-  await captureScreen(page, 'profile-edit');
   await getButton(page, 'Save').click();
   await page.getByRole('button', { name: 'Language' }).click();
   await captureScreen(page, 'profile-language');
@@ -171,7 +166,6 @@ test('a rating appears on the public profile at once', async ({ server, openApp 
   });
   await page.getByRole('radio', { name: '4 stars' }).click();
   await getTextbox(page, 'Comment (optional)').fill('Left on time and drove with care.');
-  await captureScreen(page, 'rate');
   await getButton(page, 'Send rating').click();
   await expect(getTab(page, 'Home')).toBeVisible();
 
@@ -179,7 +173,6 @@ test('a rating appears on the public profile at once', async ({ server, openApp 
 
   await expect(page.getByRole('img', { name: 'Rated 4.0 out of 5, 1 rating' })).toBeVisible();
   await expect(page.getByText('Left on time and drove with care.')).toBeVisible();
-  await captureScreen(page, 'public-profile');
 });
 
 test('the deletion link leads through sign-in to a deleted account', async ({
@@ -191,7 +184,6 @@ test('the deletion link leads through sign-in to a deleted account', async ({
   const page = await openApp(null, { path: '/delete-account' });
   await signInByPhone(page, server, user.phone);
   await expect(page.getByText('This can’t be undone')).toBeVisible();
-  await captureScreen(page, 'delete-account');
 
   await pressAndConfirm(page, 'Delete my account', 'Delete for good');
   await expect(page.getByText('Give up ₦40?')).toBeVisible();
@@ -217,7 +209,6 @@ test('a suspended user sees the reason, and is sent to support about a balance',
   await server.fundWallet(user.id, 19_000, 'NGN');
   const page = await openApp(user.id);
   await expect(page.getByText('Two passengers reported unsafe driving.')).toBeVisible();
-  await captureScreen(page, 'suspended');
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('This can’t be undone')).toBeVisible();

@@ -89,7 +89,6 @@ test('three people share a photo in a group, which a removed member loses', asyn
 
   const memberPage = await openApp(ngozi.id, { path: '/chats' });
   await expect(getButton(memberPage, /Amina: We meet here at 7.*2 unread/)).toBeVisible();
-  await captureScreen(memberPage, 'chat-list');
   await getButton(memberPage, /Friday to Ibadan/).click();
   await expect(getButton(memberPage, /Amina Bello.*Photo/)).toBeVisible();
   await captureScreen(memberPage, 'chat-room-group');
@@ -99,7 +98,6 @@ test('three people share a photo in a group, which a removed member loses', asyn
 
   await getButton(adminPage, /Friday to Ibadan/).click();
   await expect(getButton(adminPage, /Ngozi Okafor/)).toBeVisible();
-  await captureScreen(adminPage, 'chat-group-details');
   await getButton(adminPage, /Ngozi Okafor/).click();
   await getButton(adminPage, 'Remove from group').click();
   await getButton(adminPage, 'Remove').click();

@@ -41,7 +41,6 @@ test('acceptance 7: a male user is not shown the women-only toggle', async ({
   const toggle = page.getByRole('switch', { name: 'Women only' });
 
   await pressButton(page, 'Offer a ride');
-  await captureScreen(page, 'offer-blank');
   await pressButton(page, 'More options');
 
   await expect(page.getByRole('switch', { name: 'Instant booking' })).toBeVisible();
@@ -84,12 +83,10 @@ test('two people share a ride: offer, top up, find, book, accept, complete and r
 
   await test.step('the driver accepts from Home, where the tiles stay in view', async () => {
     await expect(getVisibleText(driverPage, 'Requests to answer')).toBeVisible();
-    await captureScreen(driverPage, 'my-trips-request');
     await pressButton(driverPage, 'Back');
     await expect(driverPage.getByRole('button', { name: 'List my car' })).toBeInViewport({
       ratio: 1,
     });
-    await captureScreen(driverPage, 'home');
     await acceptRequest(driverPage);
     expect(await server.getBalanceAmount(passenger.id, 'NGN')).toBe(1000);
   });
@@ -171,7 +168,6 @@ test('one date of a repeated ride is cancelled, and the others stay open', async
 
   await getRideCards(page).nth(1).click();
   await expect(getVisibleText(page, '12:30')).toBeVisible();
-  await captureScreen(page, 'manage-ride-open');
   await pressButton(page, 'Cancel ride');
   await captureScreen(page, 'cancel-ride');
   await pressButton(page, 'Cancel this ride');
@@ -179,7 +175,6 @@ test('one date of a repeated ride is cancelled, and the others stay open', async
   await pressButton(page, 'Back');
 
   await expect(getRideCards(page)).toHaveCount(2);
-  await captureScreen(page, 'my-trips-driving');
   const rides = (await server.listDocuments('rides')).sort((a, b) => a.depart_at - b.depart_at);
   expect(rides.map((ride) => ride.status)).toEqual(['open', 'cancelled', 'open']);
   expect(rides[2].leg_prices?.[1]).toBe(9500);
@@ -237,7 +232,6 @@ test('a no-show dispute ends in a refund when the driver agrees', async ({
   const passengerPage = await openApp(passenger.id);
   await pressButton(passengerPage, 'My trips');
   await expect(getVisibleText(passengerPage, 'Confirmed')).toBeVisible();
-  await captureScreen(passengerPage, 'my-trips-riding');
   await pressButton(passengerPage, /Confirmed/);
   await pressButton(passengerPage, 'Report a problem');
   await passengerPage.getByRole('radio', { name: 'The driver did not come' }).click();

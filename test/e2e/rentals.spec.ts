@@ -141,7 +141,6 @@ test('a whole rental, from the listing to the earning and both ratings', async (
     await fillListing(ownerPage);
     await ownerPage.reload();
     await expect(getField(ownerPage, 'Model')).toHaveValue('Corolla');
-    await captureScreen(ownerPage, 'car-form');
     await getButton(ownerPage, 'Save').click();
     await expectText(ownerPage, 'Listed');
   });
@@ -155,11 +154,9 @@ test('a whole rental, from the listing to the earning and both ratings', async (
     await captureScreen(borrowerPage, 'cars-filters');
     await getButton(borrowerPage, 'Show cars').click();
     await expectText(borrowerPage, '₦6,000');
-    await captureScreen(borrowerPage, 'cars');
     await getButton(borrowerPage, /Toyota Corolla/).click();
     await getButton(borrowerPage, 'Next photo').click();
     await expectText(borrowerPage, '2 / 2');
-    await captureScreen(borrowerPage, 'car-detail');
     await getButton(borrowerPage, 'Request').click();
     await captureScreen(borrowerPage, 'car-request');
     await getButton(borrowerPage, 'Send request').click();
@@ -170,9 +167,7 @@ test('a whole rental, from the listing to the earning and both ratings', async (
   await test.step('the owner approves, which gives the borrower the plate', async () => {
     await ownerPage.goto('/rentals');
     await expectText(ownerPage, 'Awaiting approval');
-    await captureScreen(ownerPage, 'rental-list');
     await getButton(ownerPage, /Toyota Corolla/).click();
-    await captureScreen(ownerPage, 'rental-request');
     await getButton(ownerPage, 'Approve').click();
     await expectText(ownerPage, 'Lend to Amina Bello?');
     await getButton(ownerPage, 'Approve').click();
@@ -182,7 +177,6 @@ test('a whole rental, from the listing to the earning and both ratings', async (
   await test.step('the borrower records and confirms the handover', async () => {
     await moveClockTo(toInstantMs(range.start_date, '09:00', 'Africa/Lagos'));
     await expectText(borrowerPage, 'Ready for handover');
-    await captureScreen(borrowerPage, 'rental-handover');
     await recordCondition(borrowerPage, 'handover', '84,210');
     await getButton(borrowerPage, 'Confirm handover').click();
     await getButton(borrowerPage, 'Yes, I’m taking it').click();
@@ -196,8 +190,7 @@ test('a whole rental, from the listing to the earning and both ratings', async (
     await getButton(ownerPage, 'Yes, it’s back').click();
     await expectText(ownerPage, 'You earned ₦6,000.');
     await expectText(borrowerPage, '186 km');
-    await getButton(borrowerPage, 'Return, Front').scrollIntoViewIfNeeded();
-    await captureScreen(borrowerPage, 'rental-condition');
+    await expect(getButton(borrowerPage, 'Return, Front')).toBeVisible();
     expect(await server.getBalanceAmount(owner.id, 'NGN')).toBe(6000);
   });
 
@@ -207,6 +200,5 @@ test('a whole rental, from the listing to the earning and both ratings', async (
     expect(await server.listDocuments('ratings')).toHaveLength(2);
     await ownerPage.goto('/my-cars');
     await expectText(ownerPage, 'Earned from 1 rental');
-    await captureScreen(ownerPage, 'my-cars');
   });
 });

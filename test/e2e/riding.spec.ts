@@ -124,7 +124,6 @@ test('a route alert announces a new ride', async ({ server, openApp }) => {
   await pressButton(page, 'Alert me');
   await pressButton(page, 'My alerts');
   await expect(page.getByRole('button', { name: /^Ore → Benin City/ })).toBeVisible();
-  await captureScreen(page, 'route-alerts');
 
   await setUpRide(server, { date, leg_prices: [100, 250, 200] });
   await page.goto('/notices');

@@ -33,7 +33,6 @@ test('acceptance 2: a search matches two stops only in the ride’s order', asyn
   await pressButton(page, /^Find a ride/);
   await searchRides(page, { from: 'Sagamu', to: 'Ore', date: getRideDate(ride), seats: 2 });
   await expect(getRideCards(page)).toContainText(/₦500.*Sagamu.*Ore.*Amina Bello.*3 seats left/);
-  await captureScreen(page, 'ride-results');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Swap the two towns');
@@ -50,7 +49,6 @@ test('acceptance 3: acceptance debits the fare and leaves one seat', async ({
   const { driver, passenger, ride } = await setUpRide(server, { stops: STOPS });
   const page = await openApp(passenger.id, { path: getSearchPath(ride) });
   await getRideCards(page).click();
-  await captureScreen(page, 'ride-detail');
   await pressButton(page, 'Book');
   await pressButton(page, 'Increase Seats');
   await expect(page.getByRole('dialog')).toContainText('Total₦1,000');
@@ -59,7 +57,6 @@ test('acceptance 3: acceptance debits the fare and leaves one seat', async ({
 
   await acceptRequest(await openApp(driver.id));
   await expect(getVisibleText(page, 'Boarding code')).toBeVisible();
-  await captureScreen(page, 'booking-confirmed');
   await pressButton(page, /See the whole ride/);
   await expect(getVisibleText(page, '1 seat left')).toBeVisible();
   expect((await server.getDocument('rides', ride.id)).seats_free).toBe(1);

@@ -65,8 +65,6 @@ test('SOS works offline with a contact that was added beforehand', async ({ serv
     permissions: ['geolocation'],
     geolocation: { latitude: 6.74716, longitude: 4.8761 },
   });
-  await getButton(page, 'Hold for SOS').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'safety-panel');
   await page.getByRole('button', { name: 'Add a trusted contact' }).click();
   await getButton(page, 'Add a contact').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Mama');
@@ -75,7 +73,6 @@ test('SOS works offline with a contact that was added beforehand', async ({ serv
   await getButton(page, 'Save').click();
   await getButton(page, 'Mama is now a trusted contact').click();
   await expect(page.getByText('+234 805 123 4567')).toBeVisible();
-  await captureScreen(page, 'trusted-contacts');
   await getButton(page, 'Back').click();
 
   // Records the tel: and sms: URLs instead of handing them to the operating system.
@@ -118,7 +115,6 @@ test('a notice and its push banner open the booking', async ({ server, openApp }
   await expect
     .poll(() => server.listDocuments('notices', { user_id: passenger.id }))
     .toMatchObject([{ is_read: true }]);
-  await captureScreen(page, 'notices');
   await page.getByRole('button', { name: `New, ${title}` }).click();
   await expect(page).toHaveURL(bookingUrl);
 });

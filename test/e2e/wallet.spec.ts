@@ -63,7 +63,6 @@ test('acceptance 11: offline, the wallet shows the cached balance and disables T
     await getButton(page, 'Back').click();
     await getButton(page, 'Electricity tokens').click();
     await expect(page.getByText(formatToken(token))).toBeVisible();
-    await captureScreen(page, 'tokens');
   });
 });
 
@@ -94,7 +93,6 @@ test('electricity: the customer is named, a shortfall is topped up, and the toke
   await getButton(page, 'Top up ₦5,000 and continue').click();
 
   await expect(getButton(page, 'Copy')).toBeVisible();
-  await captureScreen(page, 'receipt-token');
   await getButton(page, 'Copy').click();
   const [{ token }] = await server.listDocuments('recharges');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(token);
@@ -108,7 +106,6 @@ test('a top-up follows the approval on the phone live', async ({ server, openApp
 
   await getButton(page, 'Top up').click();
   await selectOption(page, '₦5,000');
-  await captureScreen(page, 'top-up');
   await getButton(page, 'Top up ₦5,000').click();
   await expect(page.getByText('Approve on your phone')).toBeVisible();
   await captureScreen(page, 'top-up-pending');
@@ -146,7 +143,6 @@ test('a withdrawal is paid to the verified phone', async ({ server, openApp }) =
   const page = await openApp(await createFundedUser(server), { path: '/wallet' });
   await getButton(page, 'Withdraw').click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('3,500');
-  await captureScreen(page, 'withdraw');
   await getButton(page, 'Withdraw ₦3,500').click();
 
   await expect(page.getByText('Successful')).toBeVisible();

@@ -1,17 +1,21 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import type { AppServer } from '../support/appServer';
 import type { Visit } from './visits';
 
 interface TourOptions {
-  openApp: (uid: string | null, options: { path: string }) => Promise<Page>;
+  /** The app, signed out. */
+  page: Page;
+  server: AppServer;
   moveClockTo: (timeMs: number) => Promise<void>;
   /** Called when the screen has loaded. */
-  onVisit: (page: Page, visit: Visit) => Promise<void>;
+  onVisit: (visit: Visit) => Promise<void>;
 }
 
 /** Navigates as the browser's Forward button does, which is much faster than loading the app. */
 async function openPath(page: Page, path: string): Promise<void> {
   await page.evaluate((url) => {
+    if (location.pathname + location.search === url) return;
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
@@ -24,26 +28,35 @@ async function waitForScreen(page: Page, path: string): Promise<void> {
   await expect(page).toHaveURL((url) => url.pathname === path.split('?')[0]);
 }
 
-/** The clock only moves forward, and each user's visits share one page. */
+/** Signs in without a reload, and waits for the first screen of the new session. */
+async function switchUser({ page, server }: TourOptions, uid: string): Promise<void> {
+  const heading = page.getByRole('heading').first();
+  const previousHeading = await heading.elementHandle();
+  const customToken = await server.createCustomToken(uid);
+  await page.evaluate((token) => globalThis.ayariTestActions.signInWithToken(token), customToken);
+  await previousHeading?.waitForElementState('hidden');
+  await expect(heading).toBeVisible();
+}
+
+/** The clock only moves forward, signed-out visits come first, and a user's visits are adjacent. */
 function compareVisits(first: Visit, second: Visit): number {
   const timeDifference = (first.timeMs ?? 0) - (second.timeMs ?? 0);
   return timeDifference || (first.uid ?? '').localeCompare(second.uid ?? '');
 }
 
 export async function runTour(visits: Visit[], options: TourOptions): Promise<void> {
-  let session: { page: Page; uid: string | null } | undefined;
+  const { page, moveClockTo, onVisit } = options;
+  let currentUid: string | null = null;
+  await expect(page).toHaveURL('/sign-in');
   for (const visit of [...visits].sort(compareVisits)) {
     const { name, path, uid, timeMs } = visit;
     await test.step(name, async () => {
-      if (timeMs) await options.moveClockTo(timeMs);
-      if (session && session.uid === uid) {
-        await openPath(session.page, path);
-      } else {
-        await session?.page.context().close();
-        session = { uid, page: await options.openApp(uid, { path }) };
-      }
-      await waitForScreen(session.page, path);
-      await options.onVisit(session.page, visit);
+      if (timeMs) await moveClockTo(timeMs);
+      if (uid !== null && uid !== currentUid) await switchUser(options, uid);
+      currentUid = uid;
+      await openPath(page, path);
+      await waitForScreen(page, path);
+      await onVisit(visit);
     });
   }
 }
