@@ -10,6 +10,9 @@ import { assertPortsFree } from './prerequisites';
 import { runProgram } from './runProgram';
 import type { Script } from './runScript';
 
+/** A restarted app loads its bundle from the cache, as it does when hosted. */
+const CACHE_LIFETIME_SECONDS = 3600;
+
 /** Exports the dev entry for the web in production mode, serves it, and returns its URL. */
 export async function serveWebExport(script: Script, environment: Environment): Promise<string> {
   const port = environment.ports.web;
@@ -21,7 +24,9 @@ export async function serveWebExport(script: Script, environment: Environment): 
     variables: OFFLINE_VARIABLES,
   });
 
-  const server = createServer(sirv(outputDirectory, { single: true }));
+  const server = createServer(
+    sirv(outputDirectory, { single: true, maxAge: CACHE_LIFETIME_SECONDS }),
+  );
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return `http://${LOOPBACK_HOST}:${port}`;
 }

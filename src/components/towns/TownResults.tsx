@@ -14,6 +14,9 @@ interface TownResultsProps {
   onSelect: (townId: string) => void;
 }
 
+/** More than fit above the keyboard. Each further row slows every keystroke. */
+const MAX_MATCH_COUNT = 6;
+
 /** The matches for `query`, or suggestions while it is blank. */
 export const TownResults = memo(function TownResults({
   query,
@@ -25,7 +28,7 @@ export const TownResults = memo(function TownResults({
   const { nearest, requestNearestTown } = useNearestTown();
 
   if (query.trim() !== '') {
-    const matches = searchTowns(query, homeCountry);
+    const matches = searchTowns(query, homeCountry).slice(0, MAX_MATCH_COUNT);
     return matches.length > 0 ? (
       <TownList key="towns" icon="map-marker-outline" towns={matches} onSelect={onSelect} />
     ) : (
