@@ -7,7 +7,8 @@ import devConfig from '../../firebase.dev.json';
 import { getDevFunctionsDirectory } from './devFunctions';
 import { OFFLINE_VARIABLES, ROOT_DIRECTORY, type Environment } from './environment';
 
-const JVM_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+/** The simulation, the stress tests and the benchmarks need more than 1 GB of heap. */
+const JVM_OPTIONS = '-Xmx4g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
 async function writeJson(filePath: string, value: unknown): Promise<void> {
   await mkdir(path.dirname(filePath), { recursive: true });
