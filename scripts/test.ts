@@ -18,7 +18,8 @@ const SUITES: Suite[] = [
   {
     name: 'functions',
     program: 'vitest',
-    args: ['run', '--project=functions'],
+    // Each test has its own Firestore project, so files can share one load of the Admin SDK.
+    args: ['run', '--project=functions', '--no-isolate'],
     dependency: 'firestore',
   },
   { name: 'rules', program: 'vitest', args: ['run', '--project=rules'], dependency: 'firestore' },
