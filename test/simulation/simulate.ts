@@ -94,7 +94,9 @@ async function runSimulation(): Promise<void> {
   writeFileSync(path.join(stateDirectory, 'simulation.json'), json);
   const gaps = listCoverageGaps(statistics);
   printSummary(gaps);
-  if (failedSeeds.length > 0 || gaps.length > 0) process.exitCode = 1;
+  // A single seed repeats a failure, and is too short to reach every state.
+  const isIncomplete = seeds.length > 1 && gaps.length > 0;
+  if (failedSeeds.length > 0 || isIncomplete) process.exitCode = 1;
 }
 
 void runSimulation();
