@@ -14,7 +14,6 @@ export default defineConfig({
         env: getEnvironment('test').variables,
         testTimeout: TIMEOUT_MS,
         hookTimeout: TIMEOUT_MS,
-        restoreMocks: true,
       },
     })),
     // More than a small machine has cores: these tests mostly wait for the emulator.

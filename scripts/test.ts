@@ -18,8 +18,7 @@ const SUITES: Suite[] = [
   {
     name: 'functions',
     program: 'vitest',
-    // Each test has its own Firestore project, so files can share one load of the Admin SDK.
-    args: ['run', '--project=functions', '--no-isolate'],
+    args: ['run', '--project=functions'],
     dependency: 'firestore',
   },
   { name: 'rules', program: 'vitest', args: ['run', '--project=rules'], dependency: 'firestore' },
