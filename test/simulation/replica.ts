@@ -25,6 +25,9 @@ const REPLICATED_COLLECTIONS = [
   'withdrawals',
 ] as const;
 
+/** Keeps a request below gRPC's 4 MB limit. */
+const READ_BATCH_SIZE = 1000;
+
 type ReplicatedName = (typeof REPLICATED_COLLECTIONS)[number];
 
 /** The stored documents of each collection, in order of creation. */
@@ -66,8 +69,11 @@ export function createReplica(db: Firestore, writtenPaths: string[]) {
       .map((path) => db.doc(path))
       .filter(({ parent }) => collections.has(parent.id));
     pulledPathCount = writtenPaths.length;
-    if (references.length === 0) return [];
-    const events = (await db.getAll(...references)).map(applySnapshot);
+    const events: DocumentEvent[] = [];
+    while (references.length > 0) {
+      const snapshots = await db.getAll(...references.splice(0, READ_BATCH_SIZE));
+      events.push(...snapshots.map(applySnapshot));
+    }
     return events.filter(({ before, after }) => before ?? after);
   }
 
